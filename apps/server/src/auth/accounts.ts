@@ -1,0 +1,57 @@
+import { isTimeZone } from '@habit/contract/operations/me';
+import { defaultProfile, isProAt, userSchema, type Profile, type User } from '@habit/core';
+import { deletedAccounts } from '@habit/db/schema/deleted-accounts';
+import { profiles } from '@habit/db/schema/profiles';
+import { users } from '@habit/db/schema/users';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { ApiError, notSignedIn } from '../http/errors';
+import { rowAsJson } from '../row-json';
+
+/** A user with what only the server may see. Answers carry `toUser(account)`. */
+export type Account = User & typeof users.$inferSelect;
+
+const ACCOUNT_SQL = `select ${rowAsJson(users)} as "user",
+  (select ${rowAsJson(profiles, ['id', 'userId', 'revision', 'createdAt'])} from profiles where user_id = $1) as profile,
+  exists (select from areas where user_id = $1) as onboarded
+  from users where id = $1`;
+
+/** The 401 for a token whose user is gone. Only a deletion on record tells devices to clear themselves. */
+export async function missingAccount({ db }: Context, userId: string): Promise<ApiError> {
+  const deleted = await db.$count(deletedAccounts, eq(deletedAccounts.id, userId));
+  return deleted
+    ? new ApiError(401, { code: 'account_deleted', message: 'This account has been deleted' })
+    : notSignedIn();
+}
+
+export async function loadAccount(context: Context, userId: string): Promise<Account> {
+  const [row] = await context.database.query<{
+    user: typeof users.$inferSelect;
+    profile: Profile | null;
+    onboarded: boolean;
+  }>(ACCOUNT_SQL, [userId]);
+  if (!row) throw await missingAccount(context, userId);
+  const { user, profile, onboarded } = row;
+  return {
+    ...(profile ?? defaultProfile),
+    ...user,
+    onboarded,
+    isPro: isProAt(user, context.now()),
+  };
+}
+
+export function toUser(account: Account): User {
+  return userSchema.parse(account);
+}
+
+/** A zone that this server doesn't know is passed over, so that it can't stop a device's sync. */
+export async function followTimezone(
+  { db }: Context,
+  account: Account,
+  timezone: string | undefined,
+): Promise<Account> {
+  if (timezone === undefined || timezone === account.timezone || !isTimeZone(timezone))
+    return account;
+  await db.update(users).set({ timezone }).where(eq(users.id, account.id));
+  return { ...account, timezone };
+}

@@ -1,0 +1,3 @@
+import type { Operation } from '../operation';
+
+export const accountDataOperations = {} satisfies Record<string, Operation>;

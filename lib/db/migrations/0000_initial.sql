@@ -1,0 +1,238 @@
+CREATE TABLE "affirmations" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"restored_at" timestamp (3) with time zone,
+	"provisional" boolean NOT NULL,
+	"text" text NOT NULL,
+	"active" boolean NOT NULL,
+	"last_shown" date,
+	CONSTRAINT "affirmations_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "areas" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"restored_at" timestamp (3) with time zone,
+	"provisional" boolean NOT NULL,
+	"name" text NOT NULL,
+	"emoji" text NOT NULL,
+	"is_default" boolean NOT NULL,
+	"target" smallint NOT NULL,
+	"weight" double precision NOT NULL,
+	"order" integer NOT NULL,
+	"ordered_at" timestamp (3) with time zone NOT NULL,
+	"archived" boolean NOT NULL,
+	"archived_over_limit" boolean NOT NULL,
+	CONSTRAINT "areas_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"restored_at" timestamp (3) with time zone,
+	"provisional" boolean NOT NULL,
+	"date" date NOT NULL,
+	"mood" smallint NOT NULL,
+	"wins" text[] NOT NULL,
+	"mistakes" text[] NOT NULL,
+	"trigger_ids" uuid[] NOT NULL,
+	"scores" jsonb NOT NULL,
+	"rules" jsonb NOT NULL,
+	"overall_score" double precision NOT NULL,
+	"version" text NOT NULL,
+	"seen_versions" text[] NOT NULL,
+	CONSTRAINT "check_ins_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_accounts" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "goals" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"restored_at" timestamp (3) with time zone,
+	"provisional" boolean NOT NULL,
+	"title" text NOT NULL,
+	"why" text NOT NULL,
+	"image_path" text,
+	"pinned" boolean NOT NULL,
+	"status" text NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "goals_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"restored_at" timestamp (3) with time zone,
+	"provisional" boolean NOT NULL,
+	"display_name" text NOT NULL,
+	"reminder_time" text NOT NULL,
+	"reminders_on" boolean NOT NULL,
+	CONSTRAINT "profiles_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"used" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "replaced_check_ins" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"restored_at" timestamp (3) with time zone,
+	"provisional" boolean NOT NULL,
+	"date" date NOT NULL,
+	"mood" smallint NOT NULL,
+	"wins" text[] NOT NULL,
+	"mistakes" text[] NOT NULL,
+	"trigger_ids" uuid[] NOT NULL,
+	"scores" jsonb NOT NULL,
+	"rules" jsonb NOT NULL,
+	"overall_score" double precision NOT NULL,
+	"version" text NOT NULL,
+	CONSTRAINT "replaced_check_ins_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "rules" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"restored_at" timestamp (3) with time zone,
+	"provisional" boolean NOT NULL,
+	"text" text NOT NULL,
+	"active" boolean NOT NULL,
+	"archived_over_limit" boolean NOT NULL,
+	CONSTRAINT "rules_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"replaced_token_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "task_completions" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"restored_at" timestamp (3) with time zone,
+	"provisional" boolean NOT NULL,
+	"date" date NOT NULL,
+	"task_id" uuid NOT NULL,
+	"done" boolean NOT NULL,
+	CONSTRAINT "task_completions_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"restored_at" timestamp (3) with time zone,
+	"provisional" boolean NOT NULL,
+	"title" text NOT NULL,
+	"recurrence" text NOT NULL,
+	"weekday" smallint,
+	"more_weekdays" smallint[] NOT NULL,
+	"month_day" smallint,
+	"area_id" uuid,
+	"start_date" date NOT NULL,
+	"active" boolean NOT NULL,
+	CONSTRAINT "tasks_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "triggers" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"restored_at" timestamp (3) with time zone,
+	"provisional" boolean NOT NULL,
+	"name" text NOT NULL,
+	"response" text NOT NULL,
+	CONSTRAINT "triggers_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"email_confirmed" boolean DEFAULT false NOT NULL,
+	"password_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"pro_expires_at" timestamp (3) with time zone,
+	"is_moderator" boolean DEFAULT false NOT NULL,
+	"timezone" text DEFAULT 'UTC' NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "affirmations" ADD CONSTRAINT "affirmations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "areas" ADD CONSTRAINT "areas_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rate_limits" ADD CONSTRAINT "rate_limits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "replaced_check_ins" ADD CONSTRAINT "replaced_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rules" ADD CONSTRAINT "rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_completions" ADD CONSTRAINT "task_completions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "triggers" ADD CONSTRAINT "triggers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "affirmations_user_id_revision_index" ON "affirmations" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "areas_user_id_revision_index" ON "areas" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "check_ins_user_id_revision_index" ON "check_ins" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "goals_user_id_revision_index" ON "goals" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "profiles_user_id_revision_index" ON "profiles" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "rate_limits_user_id_index" ON "rate_limits" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "replaced_check_ins_user_id_revision_index" ON "replaced_check_ins" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "rules_user_id_revision_index" ON "rules" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "task_completions_user_id_revision_index" ON "task_completions" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "tasks_user_id_revision_index" ON "tasks" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "triggers_user_id_revision_index" ON "triggers" USING btree ("user_id","revision");
