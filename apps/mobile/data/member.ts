@@ -1,0 +1,32 @@
+import { DAY_MS, defaultProfile, isProAt, PROFILE_ID, type Profile, type User } from '@habit/core';
+import { useEffect, useState } from 'react';
+import { useRecord, useRecordStore } from './records';
+import { useSession } from './session';
+
+export function useUser(): User {
+  const current = useSession((session) => session.user);
+  // A screen can render once more while its member is being signed out.
+  const [first] = useState(current!);
+  return current ?? first;
+}
+
+/** Worked out on the device, so that Pro ends at the moment of expiry, offline too. */
+export function useIsPro(): boolean {
+  const user = useUser();
+  const store = useRecordStore();
+  const [checkedAt, setCheckedAt] = useState(() => store.clock().now);
+  const pro = isProAt(user, checkedAt);
+  useEffect(() => {
+    if (!pro || !user.proExpiresAt) return;
+    // A day at a time, as a timer overflows after 24 days.
+    const wait = Math.min(Date.parse(user.proExpiresAt) - store.clock().now, DAY_MS);
+    const timer = setTimeout(() => setCheckedAt(store.clock().now), wait);
+    return () => clearTimeout(timer);
+  }, [pro, user.proExpiresAt, checkedAt, store]);
+  return pro;
+}
+
+/** The member's settings. They are a record like any other, so they can be changed offline. */
+export function useProfile(): Pick<Profile, keyof typeof defaultProfile> {
+  return useRecord('profiles', PROFILE_ID) ?? defaultProfile;
+}

@@ -1,0 +1,88 @@
+import {
+  isLive,
+  monthOf,
+  oldestFirst,
+  type AnyRecord,
+  type DatedKind,
+  type Kind,
+  type LocalDate,
+  type RecordOf,
+  type StandingKind,
+} from '@habit/core';
+import { bucketName, parseBucketName, type Bucket } from './buckets';
+import type { Entry, Unsent } from './entry';
+import type { RecordState } from './record-store';
+
+const EMPTY: Bucket = {};
+
+/** Buckets never change in place, so what follows from one is worked out once. */
+function perBucket<Value>(derive: (bucket: Bucket) => Value): (bucket?: Bucket) => Value {
+  const known = new WeakMap<Bucket, Value>();
+  return (bucket = EMPTY) => {
+    if (!known.has(bucket)) known.set(bucket, derive(bucket));
+    return known.get(bucket) as Value;
+  };
+}
+
+const recordsIn = (bucket: Bucket): AnyRecord[] =>
+  Object.values(bucket).map(({ record }) => record);
+const liveByAge = perBucket((bucket) => recordsIn(bucket).filter(isLive).sort(oldestFirst));
+const liveByDate = perBucket((bucket) =>
+  recordsIn(bucket)
+    .filter(isLive)
+    .sort((a, b) => (a.id < b.id ? -1 : 1)),
+);
+const byId = perBucket((bucket) => new Map(recordsIn(bucket).map((record) => [record.id, record])));
+const unsentIn = perBucket((bucket) => Object.values(bucket).filter((entry) => entry.unsent));
+
+/** Those not deleted, oldest first. */
+export function liveRecords<K extends StandingKind>(
+  { buckets }: RecordState,
+  kind: K,
+): RecordOf<K>[] {
+  return liveByAge(buckets[kind]) as RecordOf<K>[];
+}
+
+/** Deleted ones too, for showing the past under its names. */
+export function recordsById<K extends StandingKind>(
+  { buckets }: RecordState,
+  kind: K,
+): ReadonlyMap<string, RecordOf<K>> {
+  return byId(buckets[kind]) as Map<string, RecordOf<K>>;
+}
+
+export function liveRecord<K extends Kind>(
+  { buckets }: RecordState,
+  kind: K,
+  id: string,
+): RecordOf<K> | undefined {
+  const record = buckets[bucketName(kind, id)]?.[id]?.record;
+  return record && isLive(record) ? (record as RecordOf<K>) : undefined;
+}
+
+/** Those from one date to another, both included, oldest first. */
+export function datedRecords<K extends DatedKind>(
+  { buckets }: RecordState,
+  kind: K,
+  from: LocalDate,
+  to: LocalDate,
+): RecordOf<K>[] {
+  return Object.keys(buckets)
+    .filter((name) => name >= `${kind}/${monthOf(from)}` && name <= `${kind}/${monthOf(to)}`)
+    .sort()
+    .flatMap((name) => liveByDate(buckets[name]) as RecordOf<DatedKind>[])
+    .filter(({ date }) => date >= from && date <= to) as RecordOf<K>[];
+}
+
+export interface UnsentEntry extends Entry {
+  kind: Kind;
+  unsent: Unsent;
+}
+
+export function unsentEntries({ buckets }: Pick<RecordState, 'buckets'>): UnsentEntry[] {
+  return Object.entries(buckets).flatMap(([name, bucket]) =>
+    unsentIn(bucket).map(
+      (entry) => ({ ...entry, kind: parseBucketName(name).kind }) as UnsentEntry,
+    ),
+  );
+}

@@ -1,0 +1,5 @@
+/** Set when the app is bundled; `npm run phone` points it at the development machine. */
+export const serverUrl = (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://127.0.0.1:8080').replace(
+  /\/$/,
+  '',
+);

@@ -1,0 +1,26 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+const KEY = 'tokens';
+
+export interface Tokens {
+  accessToken?: string;
+  refreshToken?: string;
+  /** Whose they are. */
+  user?: { id: string };
+}
+
+export interface TokenStorage {
+  /** Sent with every request. */
+  headers: Record<string, string>;
+  read(): Promise<Tokens>;
+  write(tokens: Tokens): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export const tokenStorage: TokenStorage = {
+  headers: {},
+  read: async () => JSON.parse((await getItemAsync(KEY)) ?? '{}') as Tokens,
+  write: ({ user, ...tokens }) =>
+    setItemAsync(KEY, JSON.stringify({ ...tokens, user: { id: user?.id } })),
+  clear: () => deleteItemAsync(KEY),
+};
