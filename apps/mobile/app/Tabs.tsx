@@ -1,0 +1,64 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useIsWide } from '@/components/use-is-wide';
+import { colors, space } from '@/constants/tokens';
+import { TAB_ICONS } from './menu';
+import type { TabRoutes } from './routes';
+import { AnalyticsScreen } from './screens/AnalyticsScreen';
+import { CommunityScreen } from './screens/CommunityScreen';
+import { HomeScreen } from './screens/HomeScreen';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+/** On wide screens the sidebar lists the tabs instead. */
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (useIsWide()) return null;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {(state.routeNames as (keyof TabRoutes)[]).map((name, index) => {
+        const selected = index === state.index;
+        const color = selected ? colors.accentText : colors.textSoft;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={TAB_ICONS[name]} size={21} color={color} />
+            <Text variant="small" color={color} numberOfLines={1}>
+              {t(`screens.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Analytics" getComponent={() => AnalyticsScreen} />
+      <Tab.Screen name="Community" getComponent={() => CommunityScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: space.sm },
+});

@@ -1,0 +1,40 @@
+import type { LocalDate } from '@habit/core';
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabRoutes = { Home: undefined; Analytics: undefined; Community: undefined };
+
+export type Routes = {
+  Welcome: undefined;
+  MailLink: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Onboarding: undefined;
+  CheckIn: { date?: LocalDate } | undefined;
+  History: undefined;
+  Day: { date: LocalDate };
+  Areas: undefined;
+  Tasks: undefined;
+  Rules: undefined;
+  Goals: undefined;
+  Affirmations: undefined;
+  Reports: undefined;
+  Report: { id: string };
+  Post: { id: string };
+  Moderation: undefined;
+  Paywall: undefined;
+  Settings: undefined;
+  Sync: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes the app's routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends Routes {}
+  }
+}
+
+/** For navigating from outside a screen, such as from the drawer or a notification. */
+export const navigationRef = createNavigationContainerRef<Routes>();

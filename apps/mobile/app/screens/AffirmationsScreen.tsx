@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/Screen';
+
+export function AffirmationsScreen(): ReactElement {
+  return <Screen title="Affirmations">{null}</Screen>;
+}

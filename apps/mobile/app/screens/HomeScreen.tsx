@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { useActiveAreas } from '@/data/records';
+import { useToday } from '@/data/today';
+import { AdBanner } from '@/device/AdBanner';
+import { AccountNotices } from '@/features/account/AccountNotices';
+import { DailyAffirmation } from '@/features/affirmations/DailyAffirmation';
+import { PinnedGoals } from '@/features/goals/PinnedGoals';
+import { CheckInButton } from '@/features/home/CheckInButton';
+import { CheckInNotices } from '@/features/home/CheckInNotices';
+import { FocusHint } from '@/features/home/FocusHint';
+import { HomeStats } from '@/features/home/HomeStats';
+import { LastSevenDays } from '@/features/home/LastSevenDays';
+import { NoAreas } from '@/features/home/NoAreas';
+import { ScoreHero } from '@/features/home/ScoreHero';
+import { TodaysTasks } from '@/features/home/TodaysTasks';
+import { SyncIndicator } from '@/features/sync/SyncIndicator';
+import { SyncNotices } from '@/features/sync/SyncNotices';
+import { dateText } from '@/locales/format';
+
+export function HomeScreen(): ReactElement {
+  const today = useToday();
+  const hasAreas = useActiveAreas().length > 0;
+  return (
+    <Screen wash leading="menu" title={dateText(today, 'long')} trailing={<SyncIndicator />}>
+      {hasAreas ? (
+        <>
+          <ScoreHero />
+          <Stack>
+            <CheckInButton />
+            <CheckInNotices />
+            <SyncNotices />
+            <AccountNotices />
+          </Stack>
+          <Stack>
+            <HomeStats />
+            <LastSevenDays />
+            <FocusHint />
+          </Stack>
+          <DailyAffirmation />
+          <TodaysTasks />
+          <PinnedGoals />
+          <AdBanner />
+        </>
+      ) : (
+        <NoAreas />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, Modal, StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/tokens';
+import { GestureRoot } from './GestureRoot';
+
+interface BackdropProps {
+  label: string;
+  /** A tap outside, Escape, or Android's back button. */
+  onDismiss: () => void;
+  opacity?: Animated.Value;
+  children: ReactNode;
+}
+
+/** Dims the app behind a sheet, a dialog or the drawer, and holds the focus inside. */
+export function Backdrop({ label, onDismiss, opacity, children }: BackdropProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      <GestureRoot style={styles.fill}>
+        <Animated.View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onDismiss}
+        />
+        {/* A browser focuses the first thing that it can, which must not be a field: that raises the keyboard. */}
+        <View tabIndex={-1} style={styles.focusStart} />
+        {children}
+      </GestureRoot>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  focusStart: { outlineWidth: 0, outlineStyle: 'solid' },
+  scrim: { backgroundColor: colors.scrim },
+});

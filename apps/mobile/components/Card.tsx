@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { colors, radius, space } from '@/constants/tokens';
+import { Text } from './Text';
+
+export function Card({
+  title,
+  children,
+  style,
+  ...rest
+}: ViewProps & { title?: string }): ReactElement {
+  return (
+    <View style={[styles.card, style]} {...rest}>
+      {title !== undefined && (
+        <Text role="heading" aria-level={2} variant="label" center style={styles.title}>
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const PADDING = 14;
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.md,
+    padding: PADDING,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  title: {
+    margin: -PADDING,
+    marginBottom: 0,
+    padding: space.md,
+    letterSpacing: 1.8,
+    backgroundColor: colors.sheet,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+});
+
+/** For something else that should look like a card, such as a Touchable. */
+export const cardStyle = styles.card;

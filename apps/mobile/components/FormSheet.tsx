@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { haptics } from '@/device/haptics';
+import { confirm } from './Dialog';
+import { describeError } from './describe-error';
+import { FieldError } from './FieldError';
+import { FooterButtons } from './FooterButtons';
+import { Sheet, type SheetProps } from './Sheet';
+
+interface FormSheetProps<Input extends FieldValues, Output extends FieldValues> extends Omit<
+  SheetProps,
+  'footer'
+> {
+  form: UseFormReturn<Input, unknown, Output>;
+  /** The sheet closes when this resolves. If it throws, the sheet stays and says why. */
+  onSave: (values: Output) => Promise<unknown>;
+  saveLabel?: string;
+  /** Nothing can be saved, as when a record is read-only. */
+  disabled?: boolean;
+}
+
+/** A sheet with Cancel and Save that never loses what was typed without asking. */
+export function FormSheet<Input extends FieldValues, Output extends FieldValues>({
+  form,
+  onSave,
+  saveLabel,
+  disabled,
+  onClose,
+  ...sheet
+}: FormSheetProps<Input, Output>): ReactElement {
+  const { t } = useTranslation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [failures, setFailures] = useState(0);
+  const [failure, setFailure] = useState<string>();
+
+  function fail(message?: string): void {
+    setFailure(message);
+    setFailures((count) => count + 1);
+  }
+
+  async function save(values: Output): Promise<void> {
+    try {
+      await onSave(values);
+    } catch (error) {
+      return fail(describeError(error));
+    }
+    haptics.success();
+    onClose();
+  }
+
+  async function cancel(): Promise<void> {
+    if (
+      !isDirty ||
+      (await confirm({
+        title: t('discardTitle'),
+        message: t('discardMessage'),
+        action: t('discard'),
+        cancel: t('keepEditing'),
+      }))
+    )
+      onClose();
+  }
+
+  const footer = (
+    <>
+      <FieldError message={failure} />
+      <FooterButtons
+        onCancel={cancel}
+        onSave={form.handleSubmit(save, () => fail())}
+        saveLabel={saveLabel}
+        busy={isSubmitting}
+        disabled={disabled}
+        failures={failures}
+      />
+    </>
+  );
+  return <Sheet onClose={cancel} footer={footer} {...sheet} />;
+}

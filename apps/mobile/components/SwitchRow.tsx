@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '@/constants/tokens';
+import { haptics } from '@/device/haptics';
+import type { CheckedProps } from './CheckRow';
+import { Row, type RowProps } from './Row';
+
+/** A setting that is on or off. The whole row is the switch. */
+export function SwitchRow({
+  checked,
+  onChange,
+  ...row
+}: Omit<RowProps, 'onPress' | 'trailing'> & CheckedProps): ReactElement {
+  function toggle(): void {
+    haptics.select();
+    onChange(!checked);
+  }
+  const knob = (
+    <View style={[styles.track, checked && styles.on]}>
+      <View style={styles.knob} />
+    </View>
+  );
+  return <Row role="switch" aria-checked={checked} onPress={toggle} trailing={knob} {...row} />;
+}
+
+const styles = StyleSheet.create({
+  track: {
+    width: 44,
+    padding: 3,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+    alignItems: 'flex-start',
+  },
+  on: { backgroundColor: colors.accent, alignItems: 'flex-end' },
+  knob: { width: 20, height: 20, borderRadius: radius.round, backgroundColor: colors.text },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { colors, typography } from '@/constants/tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: string;
+  center?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = colors.text,
+  center,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[variants[variant], { color }, center && styles.center, style]}
+      {...rest}
+    />
+  );
+}
+
+const variants = StyleSheet.create(typography);
+const styles = StyleSheet.create({ center: { textAlign: 'center' } });

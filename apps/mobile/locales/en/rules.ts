@@ -1,0 +1,27 @@
+export const rules = {
+  segments: 'Rules or triggers',
+  rules: 'Rules',
+  triggers: 'Triggers',
+  rule: {
+    add: 'Add a rule',
+    edit: 'Edit rule',
+    field: 'Rule',
+    example: 'No phone in bed',
+    empty: 'No rules yet',
+    emptyMessage: 'A rule is a daily standard. Each check-in asks whether you kept it.',
+    active: 'Active',
+    archived: 'Archived',
+  },
+  trigger: {
+    add: 'Add a trigger',
+    edit: 'Edit trigger',
+    name: 'Name',
+    nameExample: 'Late scrolling',
+    response: 'Prepared response',
+    responseExample: 'Charge the phone in the kitchen.',
+    responseHint: 'Shown when you mark this trigger in a check-in.',
+    empty: 'No triggers yet',
+    emptyMessage: 'Name a pattern that throws you off, and see how often it comes up.',
+    count: '{{count}} in {{days}} days',
+  },
+} as const;
