@@ -58,6 +58,7 @@ export interface HistoryShape {
   areas?: number;
   rules?: number;
   tasks?: number;
+  triggers?: 0 | 1 | 2;
   /** The share of days without a check-in. */
   missed?: number;
   seed?: number;
@@ -74,6 +75,7 @@ export function generateHistory({
   areas = 6,
   rules = 3,
   tasks = 4,
+  triggers = 2,
   missed = 0,
   seed = 1,
 }: HistoryShape): SentWrite[] {
@@ -103,7 +105,7 @@ export function generateHistory({
       order,
     })),
     rules: many(rules, (index) => ({ text: named(RULES, index) })),
-    triggers: many(TRIGGERS.length, (index) => TRIGGERS[index]!),
+    triggers: many(triggers, (index) => TRIGGERS[index]!),
     tasks: many(tasks, (index) => ({
       title: named(TASKS, index),
       startDate,

@@ -4,7 +4,7 @@ import { adoptPglite } from '@habit/db/embedded';
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import manifest from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 
 const cacheDir = fileURLToPath(new URL('../../../.cache/', import.meta.url));
 const emptyCluster = `${cacheDir}pglite-${manifest.dependencies['@electric-sql/pglite']}.tar`;

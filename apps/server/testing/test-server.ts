@@ -63,16 +63,14 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}): Promise
   async function addMember(fields: MemberFields = {}): Promise<Member> {
     const id = fields.id ?? randomUUID();
     const email = fields.email ?? `member-${id.slice(0, 8)}@example.com`;
-    await database.db
-      .insert(users)
-      .values({
-        id,
-        email,
-        passwordHash,
-        emailConfirmed: true,
-        createdAt: toStamp(now()),
-        ...fields,
-      });
+    await database.db.insert(users).values({
+      id,
+      email,
+      passwordHash,
+      emailConfirmed: true,
+      createdAt: toStamp(now()),
+      ...fields,
+    });
     const accessToken = (): Promise<string> => issueAccessToken(context, id);
     return {
       id,

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './check-in-form';
 export * from './check-in-window';
 export * from './dates';
 export * from './entities';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import cases from './fixtures/overall-score.json';
-import { meanScore, overallScore } from './score';
+import { explainScore, meanScore, mostToGain, overallScore, sum, weightShares } from './score';
 
 test.each(cases)('scores $overallScore: $why', ({ areas, overallScore: expected }) => {
   expect(overallScore(areas)).toBe(expected);
@@ -41,4 +41,32 @@ test('leaves out an area that is not counted', () => {
 test('a mean rounds an exact half up, and is null without scores', () => {
   expect(meanScore([56.2, 56.3])).toBe(56.3);
   expect(meanScore([])).toBeNull();
+});
+
+test('points earned add up to the score shown, and with those lost to 100', () => {
+  const tenths = (values) => sum(values.map((value) => Math.round(value * 10)));
+  fc.assert(
+    fc.property(areas, (scored) => {
+      const explained = explainScore(scored);
+      expect(tenths(explained.map(({ earned }) => earned))).toBe(tenths([overallScore(scored)]));
+      expect(tenths(explained.flatMap(({ earned, lost }) => [earned, lost]))).toBe(1000);
+      expect(
+        explained.filter(
+          (a) => (a.score >= a.target && a.lost > 0) || (a.score === 0 && a.earned > 0),
+        ),
+      ).toEqual([]);
+      expect(sum(weightShares(scored.map(({ weight }) => weight)))).toBe(100);
+    }),
+    { seed: 5, numRuns: 500 },
+  );
+});
+
+test('the most to gain goes by points, not by the lowest score', () => {
+  const heavy = { score: 5, target: 10, weight: 3 };
+  expect(mostToGain([{ score: 0, target: 10, weight: 1 }, heavy])).toEqual({
+    ...heavy,
+    earned: 37.5,
+    lost: 37.5,
+  });
+  expect(mostToGain([{ score: 9, target: 7, weight: 1 }])).toBeUndefined();
 });

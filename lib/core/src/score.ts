@@ -45,3 +45,46 @@ export function meanScore(scores: readonly number[]): number | null {
 export function scoreChange(a: number, b: number): number {
   return Math.round((a - b) * 10) / 10;
 }
+
+/** Splits a whole `total` in proportion to whole `parts`, so that the pieces add up to it exactly. */
+function apportion(total: number, parts: readonly number[]): number[] {
+  const whole = sum(parts) || 1;
+  const pieces = parts.map((part) => Math.floor((total * part) / whole));
+  const byRemainder = parts
+    .map((part, index) => ({ index, remainder: (total * part) % whole }))
+    .sort((a, b) => b.remainder - a.remainder);
+  for (const { index } of byRemainder.slice(0, total - sum(pieces))) pieces[index]!++;
+  return pieces;
+}
+
+/** Each weight's share of the score in whole per cents, which add up to 100. */
+export function weightShares(weights: readonly number[]): number[] {
+  return apportion(100, weights.map(hundredths));
+}
+
+export type Explained<Area> = Area & { earned: number; lost: number };
+
+/** The points of each counted area. Those earned add up to the overall score, and with those lost to 100. */
+export function explainScore<Area extends Scored>(areas: readonly Area[]): Explained<Area>[] {
+  const counted = areas.filter((area) => area.counted !== false);
+  const tenths = Math.round(overallScore(counted) * 10);
+  const earned = apportion(tenths, counted.map(earnedUnits));
+  const lost = apportion(
+    1000 - tenths,
+    counted.map((area) => possibleUnits(area) - earnedUnits(area)),
+  );
+  return counted.map((area, index) => ({
+    ...area,
+    earned: earned[index]! / 10,
+    lost: lost[index]! / 10,
+  }));
+}
+
+/** The area whose target would have added most, if any was missed. */
+export function mostToGain<Area extends Scored>(
+  areas: readonly Area[],
+): Explained<Area> | undefined {
+  return explainScore(areas)
+    .filter(({ lost }) => lost > 0)
+    .sort((a, b) => b.lost - a.lost)[0];
+}

@@ -27,3 +27,10 @@ export function streaks(scores: ScoresByDate, today: LocalDate): { current: numb
 export function thirtyDayAverage(scores: ScoresByDate, today: LocalDate): number | null {
   return meanScore(lastDates(today, 30).flatMap((date) => scores[date] ?? []));
 }
+
+/** The streak that filling in yesterday would give, if that is all that breaks it. */
+export function streakToRepair(scores: ScoresByDate, today: LocalDate): number | null {
+  const yesterday = addDays(today, -1);
+  if (yesterday in scores || !(addDays(today, -2) in scores)) return null;
+  return streaks({ ...scores, [yesterday]: 0 }, today).current;
+}

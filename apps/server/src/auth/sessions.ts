@@ -25,14 +25,12 @@ function hashOf(token: string): string {
 export async function startSession({ db, now }: Context, userId: string): Promise<Session> {
   const id = randomUUID();
   const refreshToken = `${userId}.${id}.${randomBytes(32).toString('base64url')}`;
-  await db
-    .insert(sessions)
-    .values({
-      id,
-      userId,
-      tokenHash: hashOf(refreshToken),
-      expiresAt: toStamp(now() + SESSION_LIFETIME_MS),
-    });
+  await db.insert(sessions).values({
+    id,
+    userId,
+    tokenHash: hashOf(refreshToken),
+    expiresAt: toStamp(now() + SESSION_LIFETIME_MS),
+  });
   return { userId, refreshToken };
 }
 

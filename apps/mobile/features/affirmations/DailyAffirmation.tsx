@@ -1,0 +1,3 @@
+export function DailyAffirmation(): null {
+  return null;
+}

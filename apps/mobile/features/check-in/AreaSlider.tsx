@@ -1,0 +1,88 @@
+import { defaultAreaOf, type AreaQuestion, type LocalDate } from '@habit/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Emoji } from '@/components/Emoji';
+import { FieldError } from '@/components/FieldError';
+import { Slider } from '@/components/slider/Slider';
+import { Inline } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { colors, space } from '@/constants/tokens';
+import { useRecordsById } from '@/data/records';
+import { useAnswer, useChangeAnswers } from './use-draft';
+
+interface AreaSliderProps extends Pick<AreaQuestion, 'areaId' | 'target'> {
+  date: LocalDate;
+  previous: number | undefined;
+  /** Saving was tried, so no answer is an error. */
+  required: boolean;
+}
+
+export function AreaSlider({
+  date,
+  areaId,
+  target,
+  previous,
+  required,
+}: AreaSliderProps): ReactElement {
+  const { t } = useTranslation('checkIn');
+  const area = useRecordsById('areas').get(areaId);
+  const value = useAnswer(date, ({ scores }) => scores[areaId]);
+  const change = useChangeAnswers(date);
+  const name = area?.name ?? t('unknownArea');
+  const hint = defaultAreaOf(areaId)?.key;
+  const missing = required && value === undefined;
+  const reached = value !== undefined && value >= target;
+  const spoken = { value: value ?? t('unanswered'), target };
+  return (
+    <Card style={[styles.card, missing && styles.missing]}>
+      <Inline gap="md" style={styles.heading}>
+        {area?.emoji ? <Emoji>{area.emoji}</Emoji> : null}
+        <View style={styles.name}>
+          <Text variant="row">{name}</Text>
+          {missing ? (
+            <FieldError message={t('missing.area')} />
+          ) : (
+            hint && (
+              <Text variant="caption" color={colors.textSoft}>
+                {t(`hints.${hint}`)}
+              </Text>
+            )
+          )}
+        </View>
+        <Text
+          aria-hidden
+          variant="heading"
+          color={value === undefined ? colors.textMuted : reached ? colors.green : colors.text}
+          style={styles.value}
+        >
+          {value ?? '–'}
+        </Text>
+      </Inline>
+      <Slider
+        label={name}
+        min={0}
+        max={10}
+        value={value}
+        target={target}
+        previous={previous}
+        color={reached ? colors.green : colors.accent}
+        spokenValue={
+          previous === undefined
+            ? t('spokenScore', spoken)
+            : t('spokenScoreWithLast', { ...spoken, previous })
+        }
+        onChange={(score) => change(({ scores }) => ({ scores: { ...scores, [areaId]: score } }))}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingHorizontal: space.sm, paddingTop: 10, paddingBottom: space.xs },
+  missing: { borderColor: colors.accent },
+  heading: { paddingHorizontal: 6 },
+  name: { flex: 1 },
+  value: { minWidth: 26, textAlign: 'right' },
+});

@@ -1,0 +1,135 @@
+import type { LocalDate } from '@habit/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { describeError } from '@/components/describe-error';
+import { confirm } from '@/components/Dialog';
+import { FieldError } from '@/components/FieldError';
+import { FooterButtons } from '@/components/FooterButtons';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { toastError } from '@/components/Toast';
+import { useRecordStore } from '@/data/records';
+import { NoAreas } from '@/features/home/NoAreas';
+import { AreasSection } from './AreasSection';
+import { findGap } from './find-gap';
+import { LiveScore } from './LiveScore';
+import { MoodSection } from './MoodSection';
+import { NotesSection } from './NotesSection';
+import { RulesSection } from './RulesSection';
+import { saveCheckIn } from './save-check-in';
+import { TasksSection } from './TasksSection';
+import { TriggersSection } from './TriggersSection';
+import { currentDraft, useHasDraft } from './use-draft';
+import { useQuestions } from './use-questions';
+import { useScrollToPlace } from './use-scroll-to-place';
+
+interface CheckInFormProps {
+  date: LocalDate;
+  /** Today as it was when the form opened. */
+  today: LocalDate;
+  dateSwitch: ReactNode;
+  onSaved: () => void;
+  onCancelled: () => void;
+}
+
+export function CheckInForm({
+  date,
+  today,
+  dateSwitch,
+  onSaved,
+  onCancelled,
+}: CheckInFormProps): ReactElement {
+  const { t } = useTranslation(['checkIn', 'common']);
+  const store = useRecordStore();
+  const questions = useQuestions(date, today);
+  const hasDraft = useHasDraft(date);
+  const { scrollRef, contentRef, placeRef, scrollTo } = useScrollToPlace();
+  const [failures, setFailures] = useState(0);
+  const [diskFailure, setDiskFailure] = useState<string>();
+  const [saving, setSaving] = useState(false);
+  const required = failures > 0;
+
+  function scrollToGap(): boolean {
+    const gap = findGap(currentDraft(store, date), questions.areas);
+    if (gap) scrollTo(gap.place);
+    return gap !== undefined;
+  }
+
+  function save(): void {
+    if (scrollToGap()) return setFailures(failures + 1);
+    setSaving(true);
+    saveCheckIn(store, date, currentDraft(store, date), questions).then(
+      onSaved,
+      (error: unknown) => {
+        setSaving(false);
+        setDiskFailure(describeError(error));
+        setFailures(failures + 1);
+      },
+    );
+  }
+
+  async function cancel(): Promise<void> {
+    if (!hasDraft) return onCancelled();
+    if (
+      !(await confirm({
+        title: t('discardTitle'),
+        message: t('discardMessage'),
+        action: t('common:discard'),
+        cancel: t('common:keepEditing'),
+      }))
+    )
+      return;
+    store.drafts.put(date, undefined).then(onCancelled, toastError);
+  }
+
+  if (questions.areas.length === 0)
+    return (
+      <Screen title={t('title')}>
+        <NoAreas />
+      </Screen>
+    );
+
+  const footer = (
+    <>
+      <FieldError message={diskFailure} />
+      <LiveScore date={date} areas={questions.areas} required={required} />
+      <FooterButtons
+        onCancel={cancel}
+        cancelLabel={hasDraft ? t('common:discard') : undefined}
+        onSave={save}
+        busy={saving}
+        failures={failures}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('title')} footer={footer} scrollRef={scrollRef}>
+      <View ref={contentRef} collapsable={false}>
+        <Stack gap="xl">
+          <Stack gap="lg">
+            {dateSwitch}
+            <AreasSection
+              date={date}
+              areas={questions.areas}
+              required={required}
+              placeRef={placeRef}
+              onFilled={scrollToGap}
+            />
+          </Stack>
+          <View ref={placeRef('mood')} collapsable={false}>
+            <MoodSection date={date} required={required} />
+          </View>
+          <TasksSection date={date} tasks={questions.tasks} />
+          <RulesSection date={date} />
+          <TriggersSection date={date} />
+          {(['wins', 'mistakes'] as const).map((kind) => (
+            <View key={kind} ref={placeRef(kind)} collapsable={false}>
+              <NotesSection date={date} kind={kind} />
+            </View>
+          ))}
+        </Stack>
+      </View>
+    </Screen>
+  );
+}

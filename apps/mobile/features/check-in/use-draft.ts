@@ -1,0 +1,34 @@
+import { draftFrom, type Draft, type LocalDate } from '@habit/core';
+import { useStore } from 'zustand';
+import { toastError } from '@/components/Toast';
+import { useRecord, useRecordStore } from '@/data/records';
+import type { RecordStore } from '@/data/store/record-store';
+import { liveRecord } from '@/data/store/selectors';
+
+/** The form's answers: the draft if one was begun, else what is saved. */
+export function currentDraft(store: RecordStore, date: LocalDate): Draft {
+  return (
+    store.drafts.state.getState()[date] ??
+    draftFrom(liveRecord(store.state.getState(), 'checkIns', date))
+  );
+}
+
+/** Reads one part of the answers, so that moving a slider draws nothing else again. */
+export function useAnswer<Value>(date: LocalDate, select: (draft: Draft) => Value): Value {
+  const untouched = draftFrom(useRecord('checkIns', date));
+  return useStore(useRecordStore().drafts.state, (drafts) => select(drafts[date] ?? untouched));
+}
+
+export function useChangeAnswers(
+  date: LocalDate,
+): (change: (draft: Draft) => Partial<Draft>) => void {
+  const store = useRecordStore();
+  return (change) => {
+    const draft = currentDraft(store, date);
+    store.drafts.put(date, { ...draft, ...change(draft) }).catch(toastError);
+  };
+}
+
+export function useHasDraft(date: LocalDate): boolean {
+  return useStore(useRecordStore().drafts.state, (drafts) => date in drafts);
+}

@@ -1,0 +1,3 @@
+export function CommunitySettings(): null {
+  return null;
+}

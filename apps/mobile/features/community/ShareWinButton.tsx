@@ -1,0 +1,3 @@
+export function ShareWinButton(_props: { text: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PinnedGoals(): null {
+  return null;
+}

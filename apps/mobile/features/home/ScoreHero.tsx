@@ -1,0 +1,123 @@
+import { addDays, localDateOf, scoreChange, thirtyDayAverage, type CheckIn } from '@habit/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { ScoreRing } from '@/components/ScoreRing';
+import { Inline, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { colors, radius, space } from '@/constants/tokens';
+import { useRecord, useScores } from '@/data/records';
+import { useDay, useToday } from '@/data/today';
+import { changeText, scoreText } from '@/locales/format';
+
+const RING = 184;
+
+/** Today's check-in or, until 04:00, yesterday's if it was saved after midnight. */
+function useShownCheckIn(): CheckIn | undefined {
+  const { today, smallHours } = useDay();
+  const todays = useRecord('checkIns', today);
+  const yesterdays = useRecord('checkIns', addDays(today, -1));
+  return (
+    todays ??
+    (smallHours && yesterdays && localDateOf(Date.parse(yesterdays.updatedAt)) === today
+      ? yesterdays
+      : undefined)
+  );
+}
+
+function Comparison({ checkIn }: { checkIn: CheckIn }): ReactElement {
+  const { t } = useTranslation('home');
+  const scores = useScores();
+  const today = useToday();
+  const { [checkIn.date]: _, ...others } = scores;
+  const average = thirtyDayAverage(others, today) === null ? null : thirtyDayAverage(scores, today);
+  if (average === null)
+    return (
+      <Text variant="caption" color={colors.textSoft} center>
+        {t('first')}
+      </Text>
+    );
+  const change = scoreChange(checkIn.overallScore, average);
+  const color = change > 0 ? colors.green : change < 0 ? colors.orange : colors.textSoft;
+  return (
+    <Inline gap="xs">
+      <Icon
+        name={change > 0 ? 'trending-up' : change < 0 ? 'trending-down' : 'minus'}
+        size={15}
+        color={color}
+      />
+      <Text variant="control" color={color} center style={styles.comparison}>
+        {change === 0 ? t('level') : t('change', { change: changeText(change) })}
+      </Text>
+    </Inline>
+  );
+}
+
+export function ScoreHero(): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const today = useToday();
+  const checkIn = useShownCheckIn();
+  if (!checkIn) {
+    return (
+      <Stack gap="lg" style={styles.hero}>
+        <ScoreRing score={undefined} side={RING}>
+          <Text
+            variant="figure"
+            color={colors.textSoft}
+            center
+            allowFontScaling={false}
+            style={styles.words}
+          >
+            {t('notCheckedIn')}
+          </Text>
+        </ScoreRing>
+        <Text variant="caption" color={colors.textSoft} center>
+          {t('invitation')}
+        </Text>
+      </Stack>
+    );
+  }
+  const label = t(checkIn.date === today ? 'scoreOf.today' : 'scoreOf.yesterday');
+  const score = scoreText(checkIn.overallScore);
+  return (
+    <Stack gap="lg" style={styles.hero}>
+      <Touchable
+        aria-label={t('explain', { label, score })}
+        onPress={() => navigation.navigate('Day', { date: checkIn.date })}
+        style={styles.button}
+      >
+        <ScoreRing score={checkIn.overallScore} side={RING}>
+          <Text variant="display" allowFontScaling={false} style={styles.score}>
+            {score}
+          </Text>
+          <Inline gap="xs">
+            <Text
+              variant="small"
+              color={colors.textSoft}
+              allowFontScaling={false}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+            <Icon name="chevron-right" size={12} color={colors.textSoft} />
+          </Inline>
+        </ScoreRing>
+      </Touchable>
+      <Comparison checkIn={checkIn} />
+    </Stack>
+  );
+}
+
+// The ring has a fixed size, so what is inside it has too.
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', paddingTop: space.xs },
+  button: { borderRadius: radius.round },
+  score: { fontSize: 68, lineHeight: 70, marginTop: space.sm },
+  words: { fontSize: 30, lineHeight: 32, maxWidth: 116 },
+  label: { fontSize: 12, lineHeight: 16 },
+  comparison: { flexShrink: 1 },
+});

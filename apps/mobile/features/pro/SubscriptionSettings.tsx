@@ -1,0 +1,3 @@
+export function SubscriptionSettings(): null {
+  return null;
+}

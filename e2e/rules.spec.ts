@@ -1,0 +1,76 @@
+import { lastDates } from '@habit/core';
+import { expectAccessible, expectToHoldWhenCramped } from './support/accessibility';
+import { expect, test, TODAY } from './support/test';
+
+test('a rule is added, edited, archived, restored and deleted', async ({ device, page }) => {
+  const member = await device.start({}, '/rules');
+  const field = page.getByRole('textbox', { name: 'Rule' });
+  await device.tap('Add a rule');
+  await field.fill('a'.repeat(121));
+  await device.tap('Save');
+  await expect(device.text('Use at most 120 characters')).toBeVisible();
+  await expectAccessible(page);
+  await device.tap('Cancel');
+  await device.tap('Keep editing');
+  await field.fill(' No phone in bed ');
+  await device.tap('Save');
+
+  await device.tap('No phone in bed');
+  await field.fill('No phone after 22:00');
+  await device.tap('Save');
+  await device.tap('No phone after 22:00');
+  await device.tap('Archive');
+  await device.tap('Restore No phone after 22:00');
+  await expect
+    .poll(async () => (await member.get('/rules')).body.items)
+    .toMatchObject([{ text: 'No phone after 22:00', active: true }]);
+  await expectAccessible(page);
+
+  await device.swipe(device.button('No phone after 22:00'), { x: -150 });
+  await expect(device.text('Delete')).toBeInViewport({ ratio: 1 });
+  await device.text('Delete').tap();
+  await expect(device.text('Your history stays as it is.')).toBeVisible();
+  await device.tap('Delete');
+  await expect(device.text('No rules yet')).toBeVisible();
+});
+
+test('at ten rules, adding one opens the Paywall', async ({ device, page }) => {
+  await device.start({ rules: 10 }, '/rules');
+  await device.tap('Add a rule');
+  await expect(page).toHaveURL('/pro');
+});
+
+test('acceptance 6: a trigger marked in 3 of the last 7 check-ins has a 7-day count of 3', async ({
+  device,
+  page,
+}) => {
+  await device.start({}, '/rules');
+  await page.getByRole('radio', { name: 'Triggers' }).tap();
+  await device.tap('Add a trigger');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Late scrolling');
+  await page.getByRole('textbox', { name: 'Prepared response' }).fill('Charge it in the kitchen');
+  await device.tap('Save');
+  await device.tap('Back');
+
+  for (const [index, date] of lastDates('2027-01-13', 8).entries()) {
+    await device.setTime(`${date}T21:00:00Z`);
+    await device.comeToForeground();
+    await device.tap('Check in');
+    if (date === TODAY) await device.scoreAll(7);
+    else await device.tap('Same as last time');
+    await device.chooseMood('Good');
+    if ([0, 1, 4, 7].includes(index)) {
+      await page.getByRole('checkbox', { name: 'Late scrolling' }).tap();
+      await expect(device.text('Late scrolling: Charge it in the kitchen')).toBeVisible();
+    }
+    await device.tap('Save');
+    await expect(device.button('Edit check-in')).toBeVisible();
+  }
+
+  await device.openFromMenu('Rules & Triggers');
+  await page.getByRole('radio', { name: 'Triggers' }).tap();
+  await expect(device.text('3 in 7 days')).toBeVisible();
+  await expect(device.text('4 in 30 days')).toBeVisible();
+  await expectAccessible(page);
+  await expectToHoldWhenCramped(page);
+});
