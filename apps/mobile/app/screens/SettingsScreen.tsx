@@ -1,6 +1,27 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Screen';
+import { AccountSettings } from '@/features/account/AccountSettings';
+import { SignOutButton } from '@/features/account/SignOutButton';
+import { CommunitySettings } from '@/features/community/CommunitySettings';
+import { SubscriptionSettings } from '@/features/pro/SubscriptionSettings';
+import { ReminderSettings } from '@/features/reminders/ReminderSettings';
+import { AboutSettings } from '@/features/settings/AboutSettings';
+import { ProfileSettings } from '@/features/settings/ProfileSettings';
+import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('screens.Settings')}>
+      <ProfileSettings />
+      <ReminderSettings />
+      <SubscriptionSettings />
+      <AccountSettings />
+      <CommunitySettings />
+      <SyncStatusLine />
+      <AboutSettings />
+      <SignOutButton />
+    </Screen>
+  );
 }
