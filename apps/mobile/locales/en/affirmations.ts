@@ -1,1 +1,17 @@
-export const affirmations = {} as const;
+export const affirmations = {
+  add: 'Add an affirmation',
+  edit: 'Edit affirmation',
+  field: 'Affirmation',
+  example: 'I keep the promises I make to myself.',
+  daily: "Today's affirmation",
+  activeNamed: 'Active: {{text}}',
+  paused: 'Paused',
+  list: 'Your affirmations',
+  activeCount: '{{count}} active',
+  empty: 'No affirmations yet',
+  emptyMessage: 'Write the words that you want to live by. Home shows one each day, in turn.',
+  locked: 'Daily affirmations are part of Pro',
+  kept_one: 'Your affirmation is kept, and returns with Pro.',
+  kept_other: 'Your {{count}} affirmations are kept, and return with Pro.',
+  seePro: 'See Pro',
+} as const;
