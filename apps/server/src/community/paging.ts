@@ -1,0 +1,31 @@
+import type { Page } from '@habit/contract/operations/community-shapes';
+import { id, stamp } from '@habit/core/fields';
+import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import * as z from 'zod';
+import { invalid } from '../http/errors';
+import { toPage } from '../http/page';
+
+export const PAGE_SIZE = 20;
+
+const position = z.tuple([stamp, id]);
+
+/** The clauses that read one page by time and id, from where `cursor` left off. */
+export function keyset(
+  [time, key]: [SQLWrapper, SQLWrapper],
+  cursor: string | undefined,
+  first: 'newest' | 'oldest' = 'newest',
+): { past: SQL | undefined; order: SQL[]; limit: number } {
+  const [direction, beyond] = first === 'newest' ? [desc, sql`<`] : [asc, sql`>`];
+  const clauses = { order: [direction(time), direction(key)], limit: PAGE_SIZE + 1 };
+  if (cursor === undefined) return { ...clauses, past: undefined };
+  const { data } = position.safeParse(cursor.split('_'));
+  if (!data) throw invalid({ message: 'cursor: Use the nextCursor of an earlier page' });
+  return { ...clauses, past: sql`(${time}, ${key}) ${beyond} (${data[0]}, ${data[1]})` };
+}
+
+export function pageFrom<Item extends { id: string; createdAt: string }>(
+  rows: Item[],
+  timeOf = (item: Item): string => item.createdAt,
+): Page<Item> {
+  return toPage(rows, PAGE_SIZE, (last) => `${timeOf(last)}_${last.id}`);
+}

@@ -1,0 +1,13 @@
+import { index, pgTable, primaryKey } from 'drizzle-orm/pg-core';
+import { owner } from '../columns';
+import { stamp } from '../stamp-column';
+import { postColumn } from './posts';
+
+export const bookmarks = pgTable(
+  'bookmarks',
+  { postId: postColumn(), userId: owner(), createdAt: stamp('created_at').notNull() },
+  (table) => [
+    primaryKey({ columns: [table.postId, table.userId] }),
+    index().on(table.userId, table.createdAt, table.postId),
+  ],
+);
