@@ -1,0 +1,11 @@
+/** Every `*.test.tsx` runs once as each phone. Vitest runs the `*.test.ts` files. */
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  resolver: '<rootDir>/testing/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/testing/set-up.ts'],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
