@@ -1,6 +1,44 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
 import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { colors } from '@/constants/tokens';
+import { useActiveAreas } from '@/data/records';
+import { SignOutButton } from '@/features/account/SignOutButton';
+import { OfferList } from '@/features/onboarding/OfferList';
+import { useOnboarding } from '@/features/onboarding/use-onboarding';
+import type { ScreenProps } from '../routes';
 
-export function OnboardingScreen(): ReactElement {
-  return <Screen title="Onboarding">{null}</Screen>;
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
+  const { t } = useTranslation('areas');
+  const onboarding = useOnboarding();
+  const fromHome = navigation.canGoBack();
+  const done = useActiveAreas().length > 0;
+
+  // Whether the areas were saved here or have just synced. A new account moves on by itself.
+  useEffect(() => {
+    if (done && fromHome) navigation.popTo('Tabs', { screen: 'Home' });
+  }, [done, fromHome, navigation]);
+
+  const footer = (
+    <>
+      <FieldError message={onboarding.failure} />
+      <Button label={t('onboarding.start')} busy={onboarding.saving} onPress={onboarding.save} />
+    </>
+  );
+  return (
+    <Screen wash title={t('onboarding.title')} leading={fromHome ? 'back' : 'none'} footer={footer}>
+      <Stack gap="xs">
+        <Text center>{t('onboarding.intro')}</Text>
+        <Text variant="caption" color={colors.textSoft} center>
+          {t('numbersHint')}
+        </Text>
+      </Stack>
+      <OfferList onboarding={onboarding} />
+      {!fromHome && <SignOutButton />}
+    </Screen>
+  );
 }

@@ -1,0 +1,23 @@
+import { defaultAreaOf, type Area } from '@habit/core';
+import type { OnboardingChoices } from '@habit/core/onboarding';
+import type { Edit } from '@/data/store/entry';
+
+/** Older than any real move, since the order merges apart from the rest and ignores `provisional`. */
+const NEVER_MOVED = '2000-01-01T00:00:00.000Z';
+
+/** The writes that make the chosen areas active, given the areas that this device knows. */
+export function onboardingEdits(
+  { offers }: OnboardingChoices,
+  stored: ReadonlyMap<string, Area>,
+): Edit[] {
+  return offers.flatMap((offer, order): Edit[] => {
+    if (!offer.chosen) return [];
+    const { areaId: id, chosen: _, ...values } = offer;
+    const fields = { ...values, order, archived: false, archivedOverLimit: false };
+    if (stored.has(id))
+      return [{ kind: 'areas', id, fields, stamp: ['updatedAt', 'restoredAt', 'orderedAt'] }];
+    // Another device may have this default already, and then its version stands.
+    const ifMissing = defaultAreaOf(id) && { provisional: true, orderedAt: NEVER_MOVED };
+    return [{ kind: 'areas', id, fields: { ...fields, ...ifMissing } }];
+  });
+}
