@@ -5,6 +5,7 @@ import type { Context } from './context';
 import { answerErrors, notFound } from './http/errors';
 import { mountRoutes } from './http/route';
 import { serveWebApp } from './http/web-app';
+import { serveLegalPages } from './legal/pages';
 import { allRoutes } from './routes';
 
 export function createApp(context: Context, webDir: string): Express {
@@ -27,6 +28,7 @@ export function createApp(context: Context, webDir: string): Express {
     .use('/api', compression(), mountRoutes(context, allRoutes(context)), () => {
       throw notFound('There is no such route');
     })
+    .use(serveLegalPages(context.config))
     .use(serveWebApp(webDir))
     .use(answerErrors(context.log));
 }

@@ -3,6 +3,11 @@ import { join, resolve } from 'node:path';
 import * as z from 'zod';
 
 const PORT_RULE = 'must be a number from 0 to 65535';
+const TIMEOUT_RULE = 'must be a number of seconds from 0.1 to 300';
+
+function webAddress(example: string): z.ZodURL {
+  return z.url({ protocol: /^https?$/, error: `must look like ${example}`, abort: true });
+}
 
 const settings = z
   .object({
@@ -21,18 +26,36 @@ const settings = z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
       .optional(),
-    PUBLIC_URL: z
-      .url({ protocol: /^https?$/, error: 'must look like https://habits.example.com' })
+    PUBLIC_URL: webAddress('https://habits.example.com')
       .transform((url) => new URL(url).origin)
       .optional(),
     SMTP_URL: z
       .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host' })
       .optional(),
     TRUSTED_PROXIES: z.string().default('loopback'),
+    OPERATOR_NAME: z.string().optional(),
+    OPERATOR_CONTACT: z.string().optional(),
+    TERMS_URL: webAddress('https://example.com/terms').optional(),
+    MODEL_URL: webAddress('http://host:11434/v1')
+      .refine((url) => !/^[^/]*\/\/[^/]*@/.test(url), 'must hold no password; use MODEL_API_KEY')
+      .transform((url) => url.replace(/\/+(chat\/completions\/?)?$/, ''))
+      .transform((url) => (new URL(url).pathname === '/' ? `${url}/v1` : url))
+      .optional(),
+    MODEL_NAME: z.string().optional(),
+    MODEL_API_KEY: z.string().optional(),
+    MODEL_TIMEOUT: z.coerce
+      .number(TIMEOUT_RULE)
+      .min(0.1, TIMEOUT_RULE)
+      .max(300, TIMEOUT_RULE)
+      .default(120),
   })
   .refine((given) => !given.PUBLIC_URL || given.SMTP_URL, {
     path: ['SMTP_URL'],
     error: 'is needed when PUBLIC_URL is set',
+  })
+  .refine((given) => !given.MODEL_URL || given.MODEL_NAME, {
+    path: ['MODEL_NAME'],
+    error: 'is needed when MODEL_URL is set',
   });
 
 /** With `PUBLIC_URL` the server is deployed; without it, local. */

@@ -1,1 +1,47 @@
-export const pro = {} as const;
+export const pro = {
+  title: 'Pro',
+  headline: 'See the whole picture',
+  benefits: {
+    limits: 'Unlimited life areas and rules',
+    analytics: 'Monthly and yearly analytics',
+    reports: 'Weekly and monthly reports',
+    images: 'Vision images on your goals',
+    affirmations: 'A daily affirmation on Home',
+    ads: 'No ads',
+  },
+  plansLabel: 'Plan',
+  plans: {
+    monthly: { name: 'Monthly', price: '{{price}} a month' },
+    annual: { name: 'Annual', price: '{{price}} a year ({{perMonth}} a month)' },
+  },
+  saving: 'Save {{percent}}%',
+  buy: 'Buy',
+  restore: 'Restore',
+  renewal: {
+    monthly: 'Renews at {{price}} each month until you cancel it in the store.',
+    annual: 'Renews at {{price}} each year until you cancel it in the store.',
+  },
+  lapsing: 'If Pro ends, all your entries stay.',
+  unavailable: "Purchases aren't available on this server. Ask its operator for Pro.",
+  offline: 'Connect to buy or restore Pro.',
+  bought: 'You have Pro',
+  nothingToRestore: 'There is no current purchase to restore.',
+  notDelivered: "Your purchase hasn't reached the server. Tap Restore when you're connected.",
+  sandbox: {
+    notice: "This is a sandbox: nothing is charged, and a purchase doesn't renew.",
+    title: 'Sandbox purchase',
+    monthly: 'A month of Pro, as a test. Nothing is charged.',
+    annual: 'A year of Pro, as a test. Nothing is charged.',
+    confirm: 'Confirm',
+  },
+  ad: { label: 'Advertisement', remove: 'Remove ads' },
+  subscription: 'Subscription',
+  status: {
+    free: 'Free',
+    invitation: 'See what Pro adds',
+    until: 'Until {{date}}',
+    ended: 'Pro ended on {{date}}. Your entries are kept.',
+    active: 'You have Pro until {{date}}.',
+  },
+  legal: { terms: 'Terms', privacy: 'Privacy' },
+} as const;
