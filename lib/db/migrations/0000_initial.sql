@@ -149,6 +149,14 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "profiles_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "purchases" (
+	"transaction_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -285,6 +293,7 @@ ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("pos
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_limits" ADD CONSTRAINT "rate_limits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replaced_check_ins" ADD CONSTRAINT "replaced_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rules" ADD CONSTRAINT "rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -311,6 +320,7 @@ CREATE INDEX "posts_waiting" ON "posts" USING btree ("created_at","id") WHERE re
 CREATE INDEX "posts_hidden" ON "posts" USING btree ("created_at","id") WHERE hidden and not reported;--> statement-breakpoint
 CREATE INDEX "posts_feed" ON "posts" USING btree ("created_at","id") WHERE not hidden;--> statement-breakpoint
 CREATE INDEX "profiles_user_id_revision_index" ON "profiles" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rate_limits_user_id_index" ON "rate_limits" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "replaced_check_ins_user_id_revision_index" ON "replaced_check_ins" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "rules_user_id_revision_index" ON "rules" USING btree ("user_id","revision");--> statement-breakpoint
