@@ -1,4 +1,4 @@
-import { addDays, monthOf, weekdayOf, WEEKDAYS_IN_ORDER, type LocalDate } from './dates';
+import { addDays, DAY_MS, monthOf, weekdayOf, WEEKDAYS_IN_ORDER, type LocalDate } from './dates';
 import type { AreaScore } from './entities/check-in';
 import { meanScore, scoreChange } from './score';
 import type { ScoresByDate } from './streak';
@@ -122,4 +122,29 @@ export function monthlyAverages(checkIns: readonly DayScore[]): MonthAverage[] {
     const drifted = change !== null && change <= -DRIFT_POINTS;
     return { month, average, samples: days.length, change, drifted };
   });
+}
+
+/** For each check-in in the span, the average of the `days` dates that end on it. Takes them oldest first. */
+export function movingAverages(
+  checkIns: readonly DayScore[],
+  span: Span,
+  days: number,
+): DayScore[] {
+  const reached = within(checkIns, { from: addDays(span.from, 1 - days), to: span.to });
+  const instants = reached.map(({ date }) => Date.parse(date));
+  let first = 0;
+  return reached.flatMap(({ date }, last) => {
+    while (instants[last]! - instants[first]! >= days * DAY_MS) first++;
+    return date < span.from
+      ? []
+      : { date, overallScore: averageOf(reached.slice(first, last + 1))! };
+  });
+}
+
+/** The later of equals. Needs one check-in. */
+export function extremes(checkIns: readonly DayScore[]): { highest: DayScore; lowest: DayScore } {
+  return {
+    highest: checkIns.reduce((a, b) => (b.overallScore >= a.overallScore ? b : a)),
+    lowest: checkIns.reduce((a, b) => (b.overallScore <= a.overallScore ? b : a)),
+  };
 }
