@@ -53,8 +53,7 @@ test('acceptance 6: a trigger marked in 3 of the last 7 check-ins has a 7-day co
   await device.tap('Back');
 
   for (const [index, date] of lastDates('2027-01-13', 8).entries()) {
-    await device.setTime(`${date}T21:00:00Z`);
-    await device.comeToForeground();
+    await device.moveTo(`${date}T21:00:00Z`);
     await device.tap('Check in');
     if (date === TODAY) await device.scoreAll(7);
     else await device.tap('Same as last time');

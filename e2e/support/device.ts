@@ -36,6 +36,12 @@ export class Device {
     );
   }
 
+  /** Leaves the app in the background until that instant. */
+  async moveTo(instant: string): Promise<void> {
+    await this.setTime(instant);
+    await this.comeToForeground();
+  }
+
   async signIn({ email }: Pick<Member, 'email'>): Promise<void> {
     await this.page.goto('/');
     await this.page.getByRole('textbox', { name: 'E-mail' }).fill(email);

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsWide } from '@/components/use-is-wide';
-import { colors, space } from '@/constants/tokens';
+import { BAR_TEXT_SCALE, colors, space } from '@/constants/tokens';
 import { TAB_ICONS } from './menu';
 import type { TabRoutes } from './routes';
 import { AnalyticsScreen } from './screens/AnalyticsScreen';
@@ -33,7 +33,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             style={styles.tab}
           >
             <Icon name={TAB_ICONS[name]} size={21} color={color} />
-            <Text variant="small" color={color} numberOfLines={1}>
+            <Text
+              variant="tab"
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              color={color}
+              numberOfLines={1}
+            >
               {t(`screens.${name}`)}
             </Text>
           </Touchable>

@@ -12,9 +12,11 @@ export function Card({
   return (
     <View style={[styles.card, style]} {...rest}>
       {title !== undefined && (
-        <Text role="heading" aria-level={2} variant="label" center style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.band}>
+          <Text role="heading" aria-level={2} variant="label" center style={styles.title}>
+            {title}
+          </Text>
+        </View>
       )}
       {children}
     </View>
@@ -33,11 +35,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  title: {
+  title: { letterSpacing: 1.8 },
+  band: {
     margin: -PADDING,
     marginBottom: 0,
     padding: space.md,
-    letterSpacing: 1.8,
     backgroundColor: colors.sheet,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, size, space, titleGlow, washColors } from '@/constants/tokens';
+import { BAR_TEXT_SCALE, colors, size, space, titleGlow, washColors } from '@/constants/tokens';
 import { openDrawer } from './drawer-state';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -46,7 +46,8 @@ export function Header({ title, leading = 'back', trailing, wash }: HeaderProps)
       </View>
       <Text
         role="heading"
-        variant={wash ? 'heading' : 'title'}
+        variant={wash ? 'washTitle' : 'barTitle'}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         center
         numberOfLines={2}
         style={[styles.title, wash && titleGlow]}

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     padding: 2 * STROKE,
     borderRadius: '50%',
     backgroundColor: colors.page,
-    boxShadow: `0 0 0 6px ${colors.page}, 0 0 48px ${colors.accentGlow}`,
+    boxShadow: `0 0 0 6px ${colors.page}, 0 8px 36px ${colors.accentGlow}`,
   },
   drawing: { position: 'absolute', top: 0, left: 0, transform: [{ rotate: '-90deg' }] },
 });

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/constants/tokens';
 import { AddButton, type AddAction } from './AddButton';
@@ -50,6 +50,8 @@ export function Screen({
           ) : (
             <ScrollView
               ref={scrollRef}
+              // A screen with nothing to focus must still scroll by keyboard.
+              tabIndex={Platform.OS === 'web' ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.column, styles.content, add && styles.clearOfAdd]}
             >

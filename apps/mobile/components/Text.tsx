@@ -18,11 +18,15 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[variants[variant], { color }, center && styles.center, style]}
+      style={[styles.text, variants[variant], { color }, center && styles.center, style]}
       {...rest}
     />
   );
 }
 
 const variants = StyleSheet.create(typography);
-const styles = StyleSheet.create({ center: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // Without this a browser won't break a word that is wider than its row.
+  text: { minWidth: 0, maxWidth: '100%' },
+  center: { textAlign: 'center' },
+});

@@ -81,12 +81,26 @@ export const fonts = {
 } as const;
 
 /** Phones scale text by themselves; a browser follows its text setting only for sizes in rem. */
-export function scalable(points: number): number {
-  return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+export function scalable(points: number, maxScale = 2): number {
+  return Platform.OS === 'web'
+    ? (`min(${points / 16}rem, ${points * maxScale}px)` as unknown as number)
+    : points;
 }
 
-function face(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
-  return { fontFamily, fontSize: scalable(fontSize), lineHeight: scalable(lineHeight) };
+/** Text in the header and the tab bar grows less than the rest, or they would fill the screen. */
+export const BAR_TEXT_SCALE = 1.3;
+
+function face(
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number,
+  maxScale?: number,
+): TextStyle {
+  return {
+    fontFamily,
+    fontSize: scalable(fontSize, maxScale),
+    lineHeight: scalable(lineHeight, maxScale),
+  };
 }
 
 export const typography = {
@@ -102,6 +116,9 @@ export const typography = {
   caption: face(fonts.regular, 13, 18),
   small: face(fonts.semibold, 11, 15),
   label: { ...face(fonts.bold, 11, 15), letterSpacing: 1.1, textTransform: 'uppercase' },
+  washTitle: face(fonts.bold, 20, 26, BAR_TEXT_SCALE),
+  barTitle: face(fonts.bold, 17, 22, BAR_TEXT_SCALE),
+  tab: face(fonts.semibold, 11, 15, BAR_TEXT_SCALE),
 } satisfies Record<string, TextStyle>;
 
 export const titleGlow: TextStyle =

@@ -3,6 +3,11 @@ import { addDays, DAY_MS, HOUR_MS, localStartOf, type LocalDate, type Stamp } fr
 const EARLIEST_ZONE_HOURS = 14;
 const LATEST_ZONE_HOURS = 12;
 
+/** Only today's and yesterday's check-ins can be created or edited. */
+export function isEditable(date: LocalDate, today: LocalDate): boolean {
+  return date === today || date === addDays(today, -1);
+}
+
 /** Whether the date was today or yesterday anywhere on Earth at that instant. */
 export function wasOpenAt(date: LocalDate, at: Stamp): boolean {
   const sinceStart = Date.parse(at) - Date.parse(date);

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@habit/core';
+import { isEditable, type LocalDate } from '@habit/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSavedTick } from '@/components/SavedTick';
@@ -18,7 +18,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
   const today = useToday();
   const usual = useDateToOpen();
   const asked = route.params?.date ?? usual;
-  const canOpen = useHasDraft(asked) || asked === today || asked === addDays(today, -1);
+  const canOpen = useHasDraft(asked) || isEditable(asked, today);
   // Fixed when the form opens: midnight and travel don't move it.
   const [opened, setOpened] = useState({
     asked: route.params?.date,

@@ -8,6 +8,7 @@ import {
   type LocalDate,
 } from '@habit/core';
 import { newId } from '@/data/new-id';
+import { bucketName } from '@/data/store/buckets';
 import type { Edit } from '@/data/store/entry';
 import type { RecordStore } from '@/data/store/record-store';
 import { liveRecord } from '@/data/store/selectors';
@@ -15,15 +16,19 @@ import type { Questions } from './use-questions';
 
 /** A new version of a day's check-in. One whose date has closed is stamped with its last open moment. */
 export function checkInEdit(
+  store: RecordStore,
   date: LocalDate,
   fields: Partial<CheckIn> & Pick<CheckIn, 'seenVersions'>,
 ): Edit {
+  // Checking in on a day whose check-in was deleted is meant to bring the day back.
+  const deleted =
+    store.state.getState().buckets[bucketName('checkIns', date)]?.[date]?.record.deletedAt;
   return {
     kind: 'checkIns',
     id: date,
     fields: { ...fields, version: newId() },
     notAfter: lastOpenMoment(date),
-    stamp: ['updatedAt', 'restoredAt'],
+    stamp: deleted ? ['updatedAt', 'restoredAt'] : ['updatedAt'],
   };
 }
 
@@ -55,7 +60,7 @@ export async function saveCheckIn(
       ? [{ kind: 'replacedCheckIns', id: replaced.id, fields: replaced } satisfies Edit]
       : []),
     ...completions,
-    checkInEdit(date, fields),
+    checkInEdit(store, date, fields),
   );
   store.drafts
     .put(date, undefined)

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { useScores } from '@/data/records';
-import { useDateToOpen } from '@/features/check-in/use-date-to-open';
 import { useHasDraft } from '@/features/check-in/use-draft';
+import { useMainDate } from './use-main-date';
 
 export function CheckInButton(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const date = useDateToOpen();
+  const date = useMainDate();
   const begun = useHasDraft(date);
   const done = date in useScores() && !begun;
   return (

@@ -7,8 +7,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { Notice } from '@/components/Notice';
 import { useRecordStore, useScores } from '@/data/records';
 import { useToday } from '@/data/today';
-import { useDateToOpen } from '@/features/check-in/use-date-to-open';
 import { dateText } from '@/locales/format';
+import { useMainDate } from './use-main-date';
 
 /** Days other than the button's that want attention: a streak to save, and drafts left behind. */
 export function CheckInNotices(): ReactElement {
@@ -16,7 +16,7 @@ export function CheckInNotices(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const yesterday = addDays(today, -1);
-  const usual = useDateToOpen();
+  const usual = useMainDate();
   const repaired = streakToRepair(useScores(), today);
   const drafts = useStore(useRecordStore().drafts.state, useShallow(Object.keys));
   const leftBehind = drafts.filter((date) => date !== usual && !(repaired && date === yesterday));

@@ -1,4 +1,4 @@
-import { addDays, lastDates, type LocalDate } from '@habit/core';
+import { isEditable, lastDates, type LocalDate } from '@habit/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { Columns, type Column } from '@/components/Columns';
 import { space } from '@/constants/tokens';
 import { useScores } from '@/data/records';
 import { useToday } from '@/data/today';
-import { dateText, dayText, scoreText } from '@/locales/format';
+import { dateText } from '@/locales/format';
 
 export function LastSevenDays(): ReactElement {
   const { t } = useTranslation('home');
@@ -18,7 +18,7 @@ export function LastSevenDays(): ReactElement {
 
   function columnFor(date: LocalDate): Column {
     const score = scores[date];
-    const day = dayText(date, today);
+    const day = dateText(date, 'day');
     const column = {
       key: date,
       label: dateText(date, 'weekday'),
@@ -28,14 +28,13 @@ export function LastSevenDays(): ReactElement {
     if (score !== undefined)
       return {
         ...column,
-        spokenLabel: t('dayScored', { day, score: scoreText(score) }),
+        spokenLabel: t('dayScored', { day, score: Math.round(score) }),
         onPress: () => navigation.navigate('Day', { date }),
       };
     return {
       ...column,
       spokenLabel: t('dayMissed', { day }),
-      onPress:
-        date >= addDays(today, -1) ? () => navigation.navigate('CheckIn', { date }) : undefined,
+      onPress: isEditable(date, today) ? () => navigation.navigate('CheckIn', { date }) : undefined,
     };
   }
 

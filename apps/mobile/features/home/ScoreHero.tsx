@@ -1,4 +1,4 @@
-import { addDays, localDateOf, scoreChange, thirtyDayAverage, type CheckIn } from '@habit/core';
+import { scoreChange, thirtyDayAverage, type CheckIn } from '@habit/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,24 +9,12 @@ import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, space } from '@/constants/tokens';
-import { useRecord, useScores } from '@/data/records';
-import { useDay, useToday } from '@/data/today';
+import { useScores } from '@/data/records';
+import { useToday } from '@/data/today';
 import { changeText, scoreText } from '@/locales/format';
+import { useShownCheckIn } from './use-shown-check-in';
 
 const RING = 184;
-
-/** Today's check-in or, until 04:00, yesterday's if it was saved after midnight. */
-function useShownCheckIn(): CheckIn | undefined {
-  const { today, smallHours } = useDay();
-  const todays = useRecord('checkIns', today);
-  const yesterdays = useRecord('checkIns', addDays(today, -1));
-  return (
-    todays ??
-    (smallHours && yesterdays && localDateOf(Date.parse(yesterdays.updatedAt)) === today
-      ? yesterdays
-      : undefined)
-  );
-}
 
 function Comparison({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const { t } = useTranslation('home');
@@ -91,20 +79,18 @@ export function ScoreHero(): ReactElement {
         style={styles.button}
       >
         <ScoreRing score={checkIn.overallScore} side={RING}>
+          <Text
+            variant="small"
+            color={colors.textSoft}
+            allowFontScaling={false}
+            style={styles.label}
+          >
+            {label}
+          </Text>
           <Text variant="display" allowFontScaling={false} style={styles.score}>
             {score}
           </Text>
-          <Inline gap="xs">
-            <Text
-              variant="small"
-              color={colors.textSoft}
-              allowFontScaling={false}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-            <Icon name="chevron-right" size={12} color={colors.textSoft} />
-          </Inline>
+          <Icon name="info" size={14} color={colors.textSoft} />
         </ScoreRing>
       </Touchable>
       <Comparison checkIn={checkIn} />
@@ -116,7 +102,7 @@ export function ScoreHero(): ReactElement {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', paddingTop: space.xs },
   button: { borderRadius: radius.round },
-  score: { fontSize: 68, lineHeight: 70, marginTop: space.sm },
+  score: { fontSize: 68, lineHeight: 70 },
   words: { fontSize: 30, lineHeight: 32, maxWidth: 116 },
   label: { fontSize: 12, lineHeight: 16 },
   comparison: { flexShrink: 1 },

@@ -3,7 +3,6 @@ export const history = {
   clear: 'Clear the search',
   matches_one: '{{count}} day',
   matches_other: '{{count}} days',
-  row: '{{day}}, score {{score}}, mood {{mood}}. {{note}}',
   empty: 'No check-ins yet',
   emptyMessage: 'Every day that you check in is kept here.',
   noMatch: 'Nothing found',
@@ -11,9 +10,8 @@ export const history = {
   noCheckIn: 'Not checked in',
   noCheckInMessage: 'Only today and yesterday can be filled in.',
   edit: 'Edit check-in',
-  earlier: 'Earlier check-in',
-  later: 'Later check-in',
-  score: 'Overall score',
+  score: 'Score',
+  outOf: 'of {{count}}',
   mostToGain:
     'Most to gain: {{name}}. Reaching its target of {{target}} would have added {{points}} points.',
   allOnTarget: 'Every area reached its target.',
@@ -35,6 +33,5 @@ export const history = {
   replacedMessage:
     'This version was replaced by a device that had not seen it. Score {{score}}, mood {{mood}}.',
   bringBack: 'Bring back wins and mistakes',
-  broughtBack: 'Added to this day',
   partlyBack: 'A day holds {{max}} of each, so the rest stay here.',
 } as const;

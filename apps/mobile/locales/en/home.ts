@@ -21,7 +21,7 @@ export const home = {
   days_other: 'days',
   averageNote: 'average',
   lastSevenDays: 'Last seven days',
-  dayScored: '{{day}}: {{score}}',
+  dayScored: '{{score}}, {{day}}',
   dayMissed: '{{day}}: not checked in',
   repair: 'Yesterday is missing. Fill it in to keep a streak of {{count}} days.',
   repairAction: 'Fill in yesterday',

@@ -1,0 +1,71 @@
+import { monthOf } from '@habit/core';
+import { searchNotes } from '@habit/core/note-search';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { EmptyState, Loading } from '@/components/EmptyState';
+import { listContent } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { colors, space } from '@/constants/tokens';
+import { useDatedRecords } from '@/data/records';
+import { useToday } from '@/data/today';
+import { dateText } from '@/locales/format';
+import { HistoryRow } from './HistoryRow';
+import { useWholeHistory } from './use-whole-history';
+
+function NothingToList({ searching }: { searching: boolean }): ReactElement {
+  const { t } = useTranslation(['history', 'home']);
+  const navigation = useNavigation();
+  if (searching)
+    return <EmptyState icon="search" title={t('noMatch')} message={t('noMatchMessage')} />;
+  return (
+    <EmptyState
+      icon="calendar"
+      title={t('empty')}
+      message={t('emptyMessage')}
+      action={{ label: t('home:checkIn'), onPress: () => navigation.navigate('CheckIn') }}
+    />
+  );
+}
+
+/** Every day up to today that matches, newest first, under its month. */
+export function HistoryList({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation('history');
+  const whole = useWholeHistory();
+  const found = searchNotes(useDatedRecords('checkIns', '', useToday()), query).reverse();
+  const searching = query.trim() !== '';
+  const count = (
+    <Text role="status" variant="caption" color={colors.textSoft}>
+      {t('matches', { count: found.length })}
+    </Text>
+  );
+  return (
+    <FlatList
+      data={found}
+      keyExtractor={({ checkIn }) => checkIn.date}
+      renderItem={({ item, index }) => {
+        const { date } = item.checkIn;
+        const row = <HistoryRow {...item} />;
+        const startsMonth = monthOf(date) !== monthOf(found[index - 1]?.checkIn.date ?? '');
+        return startsMonth ? (
+          <Section title={dateText(date, 'month')} style={index > 0 && styles.laterMonth}>
+            {row}
+          </Section>
+        ) : (
+          row
+        );
+      }}
+      ListHeaderComponent={searching && whole && found.length > 0 ? count : null}
+      ListEmptyComponent={whole ? <NothingToList searching={searching} /> : null}
+      ListFooterComponent={whole ? null : <Loading />}
+      initialNumToRender={12}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={listContent}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ laterMonth: { marginTop: space.lg } });

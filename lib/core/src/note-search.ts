@@ -1,0 +1,41 @@
+import type { CheckIn } from './entities/check-in';
+
+type Noted = Pick<CheckIn, 'wins' | 'mistakes'>;
+
+/** Case, accents and the kind of apostrophe make no difference. */
+function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .toLowerCase();
+}
+
+// Check-ins never change in place, so ten years are folded once and not at each keystroke.
+const foldedNotes = new WeakMap<Noted, string[]>();
+
+export interface Found<Day> {
+  checkIn: Day;
+  /** The win or mistake to show for it: the first that has the first word. */
+  note: string | undefined;
+}
+
+/** The check-ins whose wins and mistakes have every word of the query. No words match all. */
+export function searchNotes<Day extends Noted>(
+  checkIns: readonly Day[],
+  query: string,
+): Found<Day>[] {
+  const words = fold(query)
+    .split(/\s+/)
+    .filter((word) => word !== '');
+  const [first] = words;
+  if (first === undefined)
+    return checkIns.map((checkIn) => ({ checkIn, note: checkIn.wins[0] ?? checkIn.mistakes[0] }));
+  return checkIns.flatMap((checkIn) => {
+    const notes = [...checkIn.wins, ...checkIn.mistakes];
+    const folded = foldedNotes.get(checkIn) ?? notes.map(fold);
+    foldedNotes.set(checkIn, folded);
+    if (!words.every((word) => folded.some((line) => line.includes(word)))) return [];
+    return { checkIn, note: notes[folded.findIndex((line) => line.includes(first))] };
+  });
+}
