@@ -7,6 +7,7 @@ import { CommunitySettings } from '@/features/community/CommunitySettings';
 import { SubscriptionSettings } from '@/features/pro/SubscriptionSettings';
 import { ReminderSettings } from '@/features/reminders/ReminderSettings';
 import { AboutSettings } from '@/features/settings/AboutSettings';
+import { DataSettings } from '@/features/settings/DataSettings';
 import { ProfileSettings } from '@/features/settings/ProfileSettings';
 import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
 
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       <AccountSettings />
       <CommunitySettings />
       <SyncStatusLine />
+      <DataSettings />
       <AboutSettings />
       <SignOutButton />
     </Screen>

@@ -1,1 +1,36 @@
-export const goals = {} as const;
+import { imageFaultTexts } from '@habit/core/images';
+
+export const goals = {
+  filter: 'Active or completed goals',
+  status: { active: 'Active', completed: 'Completed' },
+  empty: { active: 'No active goals', completed: 'Nothing completed yet' },
+  emptyMessage: {
+    active: 'Add what you are working towards, and why. Pin it to see it on Home every day.',
+    completed: 'Tick a goal when you reach it, and it moves here with the date.',
+  },
+  add: 'Add a goal',
+  edit: 'Edit goal',
+  title: 'Title',
+  titleExample: 'Run a half marathon',
+  why: 'Why',
+  whyExample: 'What will be different once you get there?',
+  pin: 'Pin to Home',
+  pinned: 'Pinned',
+  pinnedGoals: 'Pinned goals',
+  toggle: { active: 'Mark complete', completed: 'Make active' },
+  completeNamed: 'Complete {{title}}',
+  completedOn: 'Completed {{date}}',
+  movedTo: { active: 'Moved to Active', completed: 'Moved to Completed' },
+  image: {
+    label: 'Vision image',
+    choose: 'Choose an image',
+    change: 'Change image',
+    remove: 'Remove image',
+    denied: 'Enable photos in settings',
+    openSettings: 'Open settings',
+    hidden: 'Yours is kept, and shows again with Pro.',
+    waiting: 'Image not uploaded yet',
+    refused: "The image wasn't saved. {{reason}}",
+    faults: imageFaultTexts,
+  },
+} as const;
