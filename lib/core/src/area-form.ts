@@ -37,6 +37,13 @@ export function asTyped({ name, emoji, target, weight }: AreaFields): TypedArea 
   return { name, emoji, target, weight: String(weight) };
 }
 
+/** What an edit changes, so that it leaves alone what has synced since the form opened. */
+export function changedFields(before: AreaFields, after: AreaFields): Partial<AreaFields> {
+  return Object.fromEntries(
+    Object.entries(after).filter(([name, value]) => before[name as keyof AreaFields] !== value),
+  );
+}
+
 export function isNameTaken(name: string, others: readonly Pick<Area, 'name'>[]): boolean {
   return others.some((other) => isSameName(other.name, name));
 }

@@ -7,6 +7,9 @@ type Placed = Pick<Area, 'id' | 'order'>;
 
 export const AREA_WEEK_DAYS = 7;
 
+/** The fields that bring an archived area back. */
+export const RESTORED = { archived: false, archivedOverLimit: false } as const;
+
 /** In whole per cents. Each is rounded on its own, so that equal weights show equal shares. */
 export function shareOfScore(weight: number, allWeights: readonly number[]): number {
   const hundredths = (value: number): number => Math.round(value * 100);

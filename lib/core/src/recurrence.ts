@@ -1,6 +1,9 @@
-import { daysInMonth, weekdayOf, type LocalDate } from './dates';
+import { addDays, daysInMonth, weekdayOf, WEEKDAYS_IN_ORDER, type LocalDate } from './dates';
 import { isLive } from './entities/synced';
 import type { Task } from './entities/task';
+
+/** No schedule leaves more days than this from one due date to the next. */
+export const LONGEST_GAP_DAYS = 31;
 
 export type Schedule = Pick<
   Task,
@@ -21,4 +24,23 @@ export function isScheduledOn(schedule: Schedule, date: LocalDate): boolean {
 
 export function isTaskDue(task: Task, date: LocalDate): boolean {
   return isLive(task) && task.active && isScheduledOn(task, date);
+}
+
+/** A weekly schedule's days, Monday first and each once. */
+export function weekdaysOf({
+  weekday,
+  moreWeekdays,
+}: Pick<Schedule, 'weekday' | 'moreWeekdays'>): number[] {
+  return WEEKDAYS_IN_ORDER.filter((day) => day === weekday || moreWeekdays.includes(day));
+}
+
+/** The first `count` due dates on or after `from`. */
+export function nextDueDates(schedule: Schedule, from: LocalDate, count: number): LocalDate[] {
+  const first = from > schedule.startDate ? from : schedule.startDate;
+  const dates: LocalDate[] = [];
+  for (let day = 0; day < count * LONGEST_GAP_DAYS && dates.length < count; day++) {
+    const date = addDays(first, day);
+    if (isScheduledOn(schedule, date)) dates.push(date);
+  }
+  return dates;
 }

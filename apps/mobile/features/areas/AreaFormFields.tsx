@@ -18,10 +18,31 @@ import { AreaNumbers } from './AreaNumbers';
 import { EmojiChoices } from './EmojiChoices';
 import { shareText } from './share-text';
 
+function Share({
+  weight,
+  otherWeights,
+}: {
+  weight: number | undefined;
+  otherWeights: number[];
+}): ReactElement {
+  const { t } = useTranslation(['areas', 'common']);
+  const weights = [...otherWeights, weight ?? 0];
+  const figure = (
+    <Text role="status" variant="title">
+      {weight ? shareText(weight, weights) : t('common:none')}
+    </Text>
+  );
+  return (
+    <Section title={t('shareTitle')} aside={figure}>
+      <Bar share={weight ? shareOfScore(weight, weights) / 100 : 0} />
+    </Section>
+  );
+}
+
 interface AreaFormFieldsProps {
   control: Control<TypedArea, unknown, AreaFields>;
-  /** Of the other active areas. */
-  otherWeights: number[];
+  /** Of the other active areas. Undefined for an area that has no share, being archived. */
+  otherWeights: number[] | undefined;
   autoFocus: boolean;
   disabled?: boolean;
 }
@@ -32,14 +53,13 @@ export function AreaFormFields({
   autoFocus,
   disabled,
 }: AreaFormFieldsProps): ReactElement {
-  const { t } = useTranslation(['areas', 'common']);
+  const { t } = useTranslation('areas');
   const [picking, setPicking] = useState(false);
   const {
     field: { value: emoji, onChange: setEmoji },
     fieldState: { invalid },
   } = useController({ control, name: 'emoji' });
   const weight = readWeight(useWatch({ control, name: 'weight' }));
-  const weights = [...otherWeights, weight ?? 0];
 
   function pick(picked: string): void {
     setEmoji(picked);
@@ -82,16 +102,7 @@ export function AreaFormFields({
           {t('numbersHint')}
         </Text>
       </Stack>
-      <Section
-        title={t('shareTitle')}
-        aside={
-          <Text role="status" variant="title">
-            {weight ? shareText(weight, weights) : t('common:none')}
-          </Text>
-        }
-      >
-        <Bar share={weight ? shareOfScore(weight, weights) / 100 : 0} />
-      </Section>
+      {otherWeights && <Share weight={weight} otherWeights={otherWeights} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { defaultAreaOf, type Area } from '@habit/core';
+import { RESTORED } from '@habit/core/area-list';
 import type { OnboardingChoices } from '@habit/core/onboarding';
 import type { Edit } from '@/data/store/entry';
 
@@ -13,7 +14,7 @@ export function onboardingEdits(
   return offers.flatMap((offer, order): Edit[] => {
     if (!offer.chosen) return [];
     const { areaId: id, chosen: _, ...values } = offer;
-    const fields = { ...values, order, archived: false, archivedOverLimit: false };
+    const fields = { ...values, order, ...RESTORED };
     if (stored.has(id))
       return [{ kind: 'areas', id, fields, stamp: ['updatedAt', 'restoredAt', 'orderedAt'] }];
     // Another device may have this default already, and then its version stands.

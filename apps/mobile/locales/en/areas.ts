@@ -45,14 +45,15 @@ export const areas = {
   shareTitle: 'Share of your score',
   active: 'Active',
   archived: 'Archived',
-  legend: 'The bars are the last 7 days; the percentage is the share of your score.',
-  archivedToast: '{{name}} is archived. Its history stays.',
+  legend:
+    "The percentage is an area's share of your score. The bars are its last 7 days against its target.",
+  archivedToast: 'Archived. Its history stays.',
   deleteMessage: 'Your history stays as it is: past check-ins keep their scores for this area.',
   week: {
     title: 'Last 7 days',
     reached_one: 'On target {{reached}} of {{count}} day',
     reached_other: 'On target {{reached}} of {{count}} days',
-    none: 'Not scored in the last 7 days',
+    none: 'No scores yet',
     day: '{{day}}: {{score}}, target {{target}}',
     gap: '{{day}}: not scored',
   },

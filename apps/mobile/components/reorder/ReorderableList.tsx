@@ -1,0 +1,35 @@
+import { lazy, Suspense, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import type { List, ListProps } from './list-props';
+import { listStyles } from './list-styles';
+
+function StillList<Item extends { id: string }>({
+  items,
+  header,
+  footer,
+  renderRow,
+}: ListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      data={items}
+      renderItem={({ item }) => <View style={listStyles.cell}>{renderRow(item)}</View>}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={listStyles.content}
+    />
+  );
+}
+
+// On the web the gesture and animation libraries are a download of their own, which can fail offline.
+const LoadedList = lazy<List>(() =>
+  import('./DraggableList').catch(() => ({ default: StillList })),
+) as List;
+
+/** Scrolls by itself. Its rows can be dragged by a `DragHandle` once the code for that has loaded. */
+export function ReorderableList<Item extends { id: string }>(props: ListProps<Item>): ReactElement {
+  return (
+    <Suspense fallback={<StillList {...props} />}>
+      <LoadedList {...props} />
+    </Suspense>
+  );
+}

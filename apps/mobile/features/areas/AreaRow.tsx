@@ -1,0 +1,81 @@
+import type { Area } from '@habit/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Emoji } from '@/components/Emoji';
+import { DragHandle } from '@/components/reorder/DragHandle';
+import { Inline } from '@/components/Stack';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { colors, radius, scalable, space } from '@/constants/tokens';
+import { useAreaWeek } from './use-area-week';
+import { WeekBars } from './WeekBars';
+
+interface AreaRowProps {
+  area: Area;
+  share: string;
+  readOnly: boolean;
+  drag: (() => void) | undefined;
+  onPress: () => void;
+}
+
+/** Unlike `Row`, its figures move under the name when large text needs the room. */
+export function AreaRow({ area, share, readOnly, drag, onPress }: AreaRowProps): ReactElement {
+  const { t } = useTranslation(['areas', 'common']);
+  const { days, summary } = useAreaWeek(area.id);
+  const numbers = t('numbers', { target: area.target, weight: area.weight });
+  const lock = readOnly ? t('common:limits.readOnly') : undefined;
+  const spoken = [area.name, numbers, t('share', { share }), summary, lock].filter(Boolean);
+  return (
+    <Card style={styles.row}>
+      <Touchable
+        aria-label={spoken.join(', ')}
+        onPress={onPress}
+        style={styles.body}
+        pressedStyle={styles.pressed}
+      >
+        <Emoji>{area.emoji}</Emoji>
+        <Inline wrap style={styles.content}>
+          <View style={styles.words}>
+            <Text variant="row" style={styles.name}>
+              {area.name}
+            </Text>
+            <Text variant="caption" color={colors.textSoft}>
+              {numbers}
+            </Text>
+            {lock && <Tag tone="orange" label={lock} />}
+          </View>
+          {summary && (
+            <View style={styles.week}>
+              <WeekBars days={days} height={26} barWidth={4} />
+            </View>
+          )}
+          <Text variant="row" style={styles.share}>
+            {share}
+          </Text>
+        </Inline>
+      </Touchable>
+      <DragHandle drag={drag} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 0, padding: 0, borderRadius: radius.row },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: 14,
+    paddingVertical: 10,
+  },
+  pressed: { backgroundColor: colors.sunken },
+  content: { flex: 1, rowGap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(88), gap: 2, alignItems: 'flex-start' },
+  name: { maxWidth: '100%' },
+  week: { width: 46 },
+  share: { minWidth: scalable(36), textAlign: 'right' },
+});

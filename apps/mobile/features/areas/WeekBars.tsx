@@ -1,0 +1,40 @@
+import type { AreaDay } from '@habit/core/area-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/tokens';
+
+const MAX_SCORE = 10;
+
+interface WeekBarsProps {
+  days: AreaDay[];
+  height: number;
+  barWidth: number | `${number}%`;
+}
+
+/** A bar for each day, crossed by a line at that day's target. Words for it belong beside it. */
+export function WeekBars({ days, height, barWidth }: WeekBarsProps): ReactElement {
+  const level = (score: number): number => Math.max(2, (score / MAX_SCORE) * height);
+  return (
+    <View style={[styles.bars, { height }]}>
+      {days.map(({ date, scored, reached }) => (
+        <View key={date} style={styles.day}>
+          <View
+            style={{
+              width: barWidth,
+              height: level(scored?.score ?? 0),
+              borderRadius: height / 12,
+              backgroundColor: !scored ? colors.border : reached ? colors.green : colors.orange,
+            }}
+          />
+          {scored && <View style={[styles.target, { bottom: level(scored.target) - 1 }]} />}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { flexDirection: 'row' },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  target: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.text },
+});
