@@ -1,7 +1,7 @@
 import { toStamp } from '@habit/core';
 import type { Db } from '@habit/db/database';
 import { rateLimits } from '@habit/db/schema/rate-limits';
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, gte, sql } from 'drizzle-orm';
 import { ApiError } from './http/errors';
 
 export interface Allowance {
@@ -12,6 +12,24 @@ export interface Allowance {
   message: string;
   /** Ties the count to an account, so that it goes with it. */
   userId?: string;
+}
+
+function tooMany(message: string): ApiError {
+  return new ApiError(429, { code: 'too_many', message });
+}
+
+/** Throws the 429 if nothing is left of an allowance, without using any. */
+export async function ensureLeft(
+  db: Db,
+  now: number,
+  { key, limit, message }: Allowance,
+): Promise<void> {
+  const usedUp = and(
+    eq(rateLimits.key, key),
+    gte(rateLimits.used, limit),
+    gt(rateLimits.resetsAt, toStamp(now)),
+  );
+  if (await db.$count(rateLimits, usedUp)) throw tooMany(message);
 }
 
 /** Uses up one of an allowance or throws a 429. It is one statement, so it holds across processes. */
@@ -33,5 +51,5 @@ export async function spend(
       setWhere: sql`${over} or ${rateLimits.used} < ${limit}`,
     })
     .returning({ used: rateLimits.used });
-  if (granted.length === 0) throw new ApiError(429, { code: 'too_many', message });
+  if (granted.length === 0) throw tooMany(message);
 }

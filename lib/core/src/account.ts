@@ -31,6 +31,17 @@ export const newPassword = password.refine(
 
 export const givenPassword = password.refine((value) => value !== '', problem('required'));
 
+export const MAIL_CODE_DIGITS = 8;
+
+/** Takes a code as it is pasted or typed: with spaces, dashes or full-width digits. */
+export const mailCode = z
+  .string()
+  .normalize('NFKC')
+  .overwrite((value) => value.replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
+  .refine((value) => value !== '', problem('required'));
+
+export const addressOnly = z.object({ email });
+export const passwordChange = z.object({ password: givenPassword, newPassword });
 export const registration = z.object({ email, password: newPassword });
 export const credentials = z.object({ email, password: givenPassword });
 
@@ -41,6 +52,7 @@ export const userSchema = z.object({
     .nullable()
     .describe('Null once the owner of an unconfirmed address has claimed it'),
   emailConfirmed: z.boolean(),
+  hasPassword: z.boolean().describe('False for an account that has only signed in by mail'),
   createdAt: stamp,
   isPro: z.boolean(),
   proExpiresAt: stamp.nullable(),
@@ -51,3 +63,13 @@ export const userSchema = z.object({
 });
 
 export type User = z.output<typeof userSchema>;
+
+/** An unconfirmed account has no other way back in, so its signed-in device is proof enough. */
+export function addressChangeNeedsPassword(user: User): boolean {
+  return user.emailConfirmed && user.hasPassword;
+}
+
+/** A mailed link as the phone app takes it. Without the `?`, React Navigation reads the fragment as path. */
+export function appLinkFor(token: string): string {
+  return `habitdashboard://link?#${token}`;
+}

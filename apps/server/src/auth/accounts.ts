@@ -8,8 +8,10 @@ import type { Context } from '../context';
 import { ApiError, notSignedIn } from '../http/errors';
 import { rowAsJson } from '../row-json';
 
+export type UserRow = typeof users.$inferSelect;
+
 /** A user with what only the server may see. Answers carry `toUser(account)`. */
-export type Account = User & typeof users.$inferSelect;
+export type Account = User & UserRow;
 
 const ACCOUNT_SQL = `select ${rowAsJson(users)} as "user",
   (select ${rowAsJson(profiles, ['id', 'userId', 'revision', 'createdAt'])} from profiles where user_id = $1) as profile,
@@ -26,7 +28,7 @@ export async function missingAccount({ db }: Context, userId: string): Promise<A
 
 export async function loadAccount(context: Context, userId: string): Promise<Account> {
   const [row] = await context.database.query<{
-    user: typeof users.$inferSelect;
+    user: UserRow;
     profile: Profile | null;
     onboarded: boolean;
   }>(ACCOUNT_SQL, [userId]);
@@ -36,8 +38,17 @@ export async function loadAccount(context: Context, userId: string): Promise<Acc
     ...(profile ?? defaultProfile),
     ...user,
     onboarded,
+    hasPassword: user.passwordHash !== null,
     isPro: isProAt(user, context.now()),
   };
+}
+
+export async function userWithAddress(
+  { db }: Context,
+  email: string,
+): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  return user;
 }
 
 export function toUser(account: Account): User {

@@ -1,6 +1,7 @@
 import { DAY_MS, toStamp } from '@habit/core';
+import type { Db } from '@habit/db/database';
 import { sessions } from '@habit/db/schema/sessions';
-import { and, eq, gt, or } from 'drizzle-orm';
+import { and, eq, gt, ne, or } from 'drizzle-orm';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Context } from '../context';
 import { notSignedIn } from '../http/errors';
@@ -18,7 +19,7 @@ export interface Session {
   refreshToken: string;
 }
 
-function hashOf(token: string): string {
+export function hashOf(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
@@ -37,6 +38,14 @@ export async function startSession({ db, now }: Context, userId: string): Promis
 export async function endSession({ db }: Context, token: string): Promise<void> {
   const [, , id] = REFRESH_TOKEN.exec(token) ?? [];
   if (id) await db.delete(sessions).where(eq(sessions.id, id));
+}
+
+/** Ends a user's sign-ins, apart from the one that `keptToken` belongs to. */
+export async function endOtherSessions(db: Db, userId: string, keptToken = ''): Promise<void> {
+  const [, , kept] = REFRESH_TOKEN.exec(keptToken) ?? [];
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), kept ? ne(sessions.id, kept) : undefined));
 }
 
 /**

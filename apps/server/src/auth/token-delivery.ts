@@ -42,5 +42,7 @@ export async function answerSignedIn(
 }
 
 export function clearRefreshCookie(context: Context, response: Response): void {
-  if (usesCookie(response.req)) response.clearCookie(COOKIE, cookieOptions(context));
+  // Without one, the answer could clear a cookie that another tab has been given since.
+  if (presentedRefreshToken(response.req, undefined))
+    response.clearCookie(COOKIE, cookieOptions(context));
 }

@@ -10,5 +10,5 @@ export const rateLimits = pgTable(
     used: integer('used').notNull(),
     resetsAt: stamp('resets_at').notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.resetsAt)],
 );

@@ -12,5 +12,5 @@ export const sessions = pgTable(
     replacedTokenHash: text('replaced_token_hash'),
     expiresAt: stamp('expires_at').notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
