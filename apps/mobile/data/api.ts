@@ -1,10 +1,10 @@
-import { refresh } from '@habit/contract/client';
 import { http } from '@habit/contract/send';
-import { CanceledError, type AxiosError } from 'axios';
+import type { AxiosError, AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import { serverUrl } from '@/device/server-url';
 import { tokenStorage } from '@/device/tokens';
 import { refusalOf } from './api-errors';
-import { endSession, useSession } from './session';
+import { currentUserId } from './session';
+import { accessTokenOf, endRefusedSession, ensureSignedInAs, revokeWhenSignedOut } from './sign-in';
 
 const TIMEOUT_MS = 30_000;
 
@@ -12,41 +12,37 @@ declare module 'axios' {
   interface AxiosRequestConfig {
     /** For routes that need no sign-in: no token is sent, and a 401 is just an answer. */
     anonymous?: boolean;
-    /** The user who made the request. It is never sent as anyone else. */
+    /** The user who made the request. It is never sent as anyone else, nor answered to them. */
     userId?: string;
-    retried?: boolean;
+    /** On a second try, the access token that the first was refused with. */
+    refusedToken?: string;
   }
 }
 
-let refreshing: Promise<string> | undefined;
-
-function currentUserId(): string | undefined {
-  return useSession.getState().user?.id;
+async function authorize(config: InternalAxiosRequestConfig): Promise<InternalAxiosRequestConfig> {
+  if (config.anonymous) return config;
+  const userId = (config.userId ??= currentUserId());
+  ensureSignedInAs(userId);
+  config.headers.Authorization = `Bearer ${await accessTokenOf(userId, config.refusedToken)}`;
+  ensureSignedInAs(userId);
+  return config;
 }
 
-async function endRefusedSession(error: unknown): Promise<void> {
-  await tokenStorage.clear();
-  await endSession(refusalOf(error)?.code === 'account_deleted' ? 'remove' : 'keep');
+function deliver(response: AxiosResponse): AxiosResponse {
+  if (!response.config.anonymous) ensureSignedInAs(response.config.userId);
+  return response;
 }
 
-async function renewTokens(): Promise<string> {
-  const userId = currentUserId();
-  try {
-    const { refreshToken } = await tokenStorage.read();
-    const answer = await refresh({ refreshToken }, { anonymous: true });
-    // Tabs share the cookie, and another may have signed in as someone else.
-    if (answer.user.id !== currentUserId()) throw new CanceledError();
-    await tokenStorage.write(answer);
-    return answer.accessToken;
-  } catch (error) {
-    if (refusalOf(error)?.status === 401 && userId === currentUserId())
-      await endRefusedSession(error);
-    throw error;
+async function retryOnce(error: AxiosError): Promise<AxiosResponse> {
+  const { config, response } = error;
+  if (!config?.userId || config.anonymous || response?.status !== 401) throw error;
+  if (!config.refusedToken) {
+    const refusedToken = String(config.headers.Authorization).replace('Bearer ', '');
+    return http.request({ ...config, refusedToken });
   }
-}
-
-function freshAccessToken(): Promise<string> {
-  return (refreshing ??= renewTokens().finally(() => (refreshing = undefined)));
+  // A 401 that isn't the server's own, such as a proxy's, signs nobody out.
+  if (refusalOf(error)) await endRefusedSession(config.userId, error);
+  throw error;
 }
 
 /** Gives the generated client its address and tokens. A 401 brings one refresh, then Welcome. */
@@ -54,22 +50,7 @@ export function connectApi(): void {
   http.defaults.baseURL = `${serverUrl}/api`;
   http.defaults.timeout = TIMEOUT_MS;
   Object.assign(http.defaults.headers.common, tokenStorage.headers);
-
-  http.interceptors.request.use(async (config) => {
-    if (config.anonymous) return config;
-    config.userId ??= currentUserId();
-    const { accessToken, user } = await tokenStorage.read();
-    const own = user?.id === config.userId ? accessToken : undefined;
-    config.headers.Authorization = `Bearer ${own ?? (await freshAccessToken())}`;
-    if (config.userId !== currentUserId()) throw new CanceledError();
-    return config;
-  });
-
-  http.interceptors.response.use(undefined, async (error: AxiosError) => {
-    const { config } = error;
-    if (!config || config.anonymous || config.retried || error.response?.status !== 401)
-      throw error;
-    await freshAccessToken();
-    return http.request({ ...config, retried: true });
-  });
+  http.interceptors.request.use(authorize);
+  http.interceptors.response.use(deliver, retryOnce);
+  revokeWhenSignedOut();
 }

@@ -12,6 +12,8 @@ export interface Tokens {
 export interface TokenStorage {
   /** Sent with every request. */
   headers: Record<string, string>;
+  /** False only when there is surely nothing to revoke. */
+  mayHoldSignIn(): Promise<boolean>;
   read(): Promise<Tokens>;
   write(tokens: Tokens): Promise<void>;
   clear(): Promise<void>;
@@ -19,6 +21,7 @@ export interface TokenStorage {
 
 export const tokenStorage: TokenStorage = {
   headers: {},
+  mayHoldSignIn: async () => (await getItemAsync(KEY)) !== null,
   read: async () => JSON.parse((await getItemAsync(KEY)) ?? '{}') as Tokens,
   write: ({ user, ...tokens }) =>
     setItemAsync(KEY, JSON.stringify({ ...tokens, user: { id: user?.id } })),

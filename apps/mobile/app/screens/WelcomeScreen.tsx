@@ -1,24 +1,29 @@
-import { login } from '@habit/contract/client';
-import { credentials } from '@habit/core';
-import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
-import { FormField, useSchemaForm } from '@/components/form';
-import { Screen } from '@/components/Screen';
-import { beginSession } from '@/data/session';
-import { tokenStorage } from '@/device/tokens';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/Notice';
+import { useSession } from '@/data/session';
+import { Doorway } from '@/features/account/Doorway';
+import { AskForMailStep, EnterCodeStep } from '@/features/account/MailSteps';
+import { PasswordStep } from '@/features/account/PasswordStep';
+import type { StepName, StepProps } from '@/features/account/welcome-step';
 
 export function WelcomeScreen(): ReactElement {
-  const form = useSchemaForm(credentials, { email: '', password: '' });
-  const signIn = form.handleSubmit(async (values) => {
-    const answer = await login(values, { anonymous: true });
-    await tokenStorage.write(answer);
-    await beginSession(answer.user);
+  const { t } = useTranslation('account');
+  const ending = useSession((session) => session.ending);
+  const [{ step, email }, setPlace] = useState<{ step: StepName; email: string }>({
+    step: 'signIn',
+    email: (ending?.reason === 'expired' && ending.email) || '',
   });
+  const props: StepProps = { email, goTo: (next, typed) => setPlace({ step: next, email: typed }) };
   return (
-    <Screen title="" wash leading="none">
-      <FormField control={form.control} name="email" label="E-mail" />
-      <FormField control={form.control} name="password" label="Password" secureTextEntry />
-      <Button label="Sign in" onPress={signIn} />
-    </Screen>
+    <Doorway>
+      {ending && step === 'signIn' && (
+        <Notice icon="info" tone="blue" message={t(`ending.${ending.reason}`)} />
+      )}
+      {step === 'signIn' && <PasswordStep isNew={false} {...props} />}
+      {step === 'register' && <PasswordStep isNew {...props} />}
+      {step === 'askForMail' && <AskForMailStep {...props} />}
+      {step === 'enterCode' && <EnterCodeStep {...props} />}
+    </Doorway>
   );
 }
