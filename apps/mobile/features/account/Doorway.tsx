@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
     paddingTop: 72,
   },
   brand: { alignItems: 'center' },
-  name: { maxWidth: '100%', marginTop: space.lg },
+  // It takes the margins too, so that large text doesn't break a word.
+  name: { alignSelf: 'stretch', marginHorizontal: -space.xl, marginTop: space.lg },
   tagline: { maxWidth: 320 },
   step: { marginBottom: space.xs },
 });

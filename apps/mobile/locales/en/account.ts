@@ -9,7 +9,7 @@ export const account = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   signIn: 'Sign in',
-  forgot: 'Forgot it? E-mail me a link',
+  forgot: 'Forgot password? E-mail me a link',
   newHere: 'Create an account',
   register: 'Create account',
   backToSignIn: 'Back to sign-in',
