@@ -130,6 +130,15 @@ CREATE TABLE "likes" (
 	CONSTRAINT "likes_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "mail_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"code_tries" integer DEFAULT 0 NOT NULL,
+	"email" text NOT NULL,
+	"user_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "posts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"author_id" uuid NOT NULL,
@@ -300,6 +309,7 @@ ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "images" ADD CONSTRAINT "images_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_tokens" ADD CONSTRAINT "mail_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -324,6 +334,9 @@ CREATE INDEX "flags_post_id_index" ON "flags" USING btree ("post_id");--> statem
 CREATE INDEX "flags_comment_id_index" ON "flags" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "goals_user_id_revision_index" ON "goals" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "likes_user_id_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "mail_tokens_email_index" ON "mail_tokens" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "mail_tokens_user_id_index" ON "mail_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "mail_tokens_expires_at_index" ON "mail_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "posts_waiting" ON "posts" USING btree ("created_at","id") WHERE reported;--> statement-breakpoint
 CREATE INDEX "posts_hidden" ON "posts" USING btree ("created_at","id") WHERE hidden and not reported;--> statement-breakpoint
@@ -331,9 +344,11 @@ CREATE INDEX "posts_feed" ON "posts" USING btree ("created_at","id") WHERE not h
 CREATE INDEX "profiles_user_id_revision_index" ON "profiles" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rate_limits_user_id_index" ON "rate_limits" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "replaced_check_ins_user_id_revision_index" ON "replaced_check_ins" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "rules_user_id_revision_index" ON "rules" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "task_completions_user_id_revision_index" ON "task_completions" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "tasks_user_id_revision_index" ON "tasks" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "triggers_user_id_revision_index" ON "triggers" USING btree ("user_id","revision");
