@@ -10,7 +10,7 @@ import { spendHourly } from './allowances';
 import { asSent, requireName } from './authoring';
 import { changeCount } from './counts';
 import { asMember, lock, lockVisible } from './locks';
-import { keyset, pageFrom } from './paging';
+import { inIndexOrder, keyset, pageFrom } from './paging';
 import { readPost } from './posts';
 import { contentFields, visibleTo } from './visibility';
 
@@ -25,14 +25,15 @@ export async function readComments(
   const { past, order, limit } = keyset([comments.createdAt, comments.id], cursor);
   // The comments of a hidden post are hidden with it.
   await readPost(db, userId, postId);
-  return pageFrom(
-    await db
+  const rows = await inIndexOrder(db, (tx) =>
+    tx
       .select(commentFields)
       .from(comments)
       .where(and(eq(comments.postId, postId), visibleTo(userId, comments), past))
       .orderBy(...order)
       .limit(limit),
   );
+  return pageFrom(rows);
 }
 
 export function addComment(

@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import { spendPost } from './allowances';
 import { asSent, requireName } from './authoring';
 import { asMember, gone } from './locks';
-import { keyset, pageFrom } from './paging';
+import { inIndexOrder, keyset, pageFrom } from './paging';
 import { contentFields, visibleTo } from './visibility';
 
 // A scalar subquery is always a look-up by key; `exists` may read all of the member's marks.
@@ -43,13 +43,15 @@ export async function readFeed(db: Db, userId: string, cursor?: string): Promise
 
 export async function readBookmarks(db: Db, userId: string, cursor?: string): Promise<Page<Post>> {
   const { past, order, limit } = keyset([bookmarks.createdAt, bookmarks.postId], cursor);
-  const rows = await db
-    .select({ ...postFieldsFor(userId), markedAt: bookmarks.createdAt })
-    .from(bookmarks)
-    .innerJoin(posts, eq(posts.id, bookmarks.postId))
-    .where(and(eq(bookmarks.userId, userId), visibleTo(userId, posts), past))
-    .orderBy(...order)
-    .limit(limit);
+  const rows = await inIndexOrder(db, (tx) =>
+    tx
+      .select({ ...postFieldsFor(userId), markedAt: bookmarks.createdAt })
+      .from(bookmarks)
+      .innerJoin(posts, eq(posts.id, bookmarks.postId))
+      .where(and(eq(bookmarks.userId, userId), visibleTo(userId, posts), past))
+      .orderBy(...order)
+      .limit(limit),
+  );
   const { items, nextCursor } = pageFrom(rows, ({ markedAt }) => markedAt);
   return { items: items.map(({ markedAt: _, ...post }) => post), nextCursor };
 }
