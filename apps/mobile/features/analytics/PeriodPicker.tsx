@@ -8,7 +8,6 @@ import { Segments, type Segment } from '@/components/Segments';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useToday } from '@/data/today';
-import { dateText } from '@/locales/format';
 import type { Period } from './use-period';
 
 interface PeriodPickerProps {
@@ -23,7 +22,7 @@ export function PeriodPicker({ period, hasEarlier }: PeriodPickerProps): ReactEl
   const { from, to } = period.span;
   const withYear = period.range === 'year' || !to.startsWith(thisYear);
   const dayOf = (date: LocalDate): string =>
-    withYear ? formatDate(date, t('dates.withYear')) : dateText(date, 'short');
+    formatDate(date, t(withYear ? 'dates.withYear' : 'dates.day'));
 
   function segmentFor(value: Range): Segment<Range> {
     const label = t(`ranges.${value}`);

@@ -20,7 +20,6 @@ export function PeriodStats({ history, range, span }: ScoresProps): ReactElement
         {
           label: t('stats.average'),
           value: scoreText(average),
-          color: colors.accent,
           note:
             before === null
               ? t('stats.outOf')
@@ -29,6 +28,7 @@ export function PeriodStats({ history, range, span }: ScoresProps): ReactElement
         {
           label: t('stats.checkIns'),
           value: String(shown.length),
+          color: colors.accent,
           note: t('stats.ofDays', { days }),
         },
         {

@@ -45,7 +45,7 @@ export function WeekdaysCard({ history, range, span }: ScoresProps): ReactElemen
       label: dateText(dateOn(day.weekday), 'weekday'),
       value: day.average,
       spokenLabel: t(`weekdays.${wording}`, inWords(day)),
-      color: marked ? colors.orange : colors.blue,
+      color: marked ? colors.orange : colors.outline,
       emphasised: marked,
     };
   }
