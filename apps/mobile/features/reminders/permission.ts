@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Whether the device lets reminders ring; undefined until it has been asked. */
+export const useRemindersAllowed = create<boolean | undefined>(() => undefined);

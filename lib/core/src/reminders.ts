@@ -1,0 +1,23 @@
+import { addDays, lastDates, type LocalDate } from './dates';
+
+/** With today's and yesterday's, this stays under the 64 notifications that iOS keeps. */
+export const REMINDER_DAYS_AHEAD = 60;
+/** A reminder before this time is about the evening before, as the check-in then is. */
+const SMALL_HOURS_END = '04:00';
+
+export interface Reminder {
+  /** The date whose check-in it asks for. */
+  date: LocalDate;
+  ringsOn: LocalDate;
+}
+
+/** One for each date without a check-in, from yesterday on. */
+export function planReminders(
+  time: string,
+  today: LocalDate,
+  checkedIn: readonly LocalDate[],
+): Reminder[] {
+  return lastDates(addDays(today, REMINDER_DAYS_AHEAD), REMINDER_DAYS_AHEAD + 2)
+    .filter((date) => !checkedIn.includes(date))
+    .map((date) => ({ date, ringsOn: time < SMALL_HOURS_END ? addDays(date, 1) : date }));
+}
