@@ -1,11 +1,16 @@
-import { once } from 'node:events';
 import { startServer, type ServerParts } from '../server';
+
+/** The listeners stay: a signal reaches both npm and this process, and npm passes its own on. */
+export function untilStopped(): Promise<unknown> {
+  return new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+  });
+}
 
 export async function serve(parts: ServerParts): Promise<void> {
   const server = await startServer(parts);
+  const stopped = untilStopped();
   console.log(`Habit Dashboard is running at ${server.context.url}`);
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  // Ctrl-C reaches both npm and this process, and npm passes its own on.
-  process.on('SIGINT', () => console.log('Stopping…'));
+  await stopped;
   await server.stop();
 }
