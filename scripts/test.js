@@ -10,4 +10,5 @@ run('tsc -p .');
 run('tsc -p apps/mobile');
 run('vitest run');
 run('jest', { cwd: 'apps/mobile' });
+run('node scripts/check-phones.js');
 run('playwright test', { cwd: 'e2e' });

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { join } from 'node:path';
+import { delimiter, join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('../..', import.meta.url));
@@ -13,9 +13,9 @@ export const expoEnvironment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
  * @param {{ cwd?: string, env?: Record<string, string> }} [options] `cwd` is from the root.
  */
 export function run(command, { cwd = '.', env = {} } = {}) {
-  const folder = join(root, cwd);
+  const folder = resolve(root, cwd);
   const bins = [folder, root].map((base) => join(base, 'node_modules', '.bin'));
-  const PATH = [...bins, process.env.PATH].join(process.platform === 'win32' ? ';' : ':');
+  const PATH = [...bins, process.env.PATH].join(delimiter);
   const { status } = spawnSync(command, {
     cwd: folder,
     env: { ...process.env, ...expoEnvironment, PATH, ...env },

@@ -58,7 +58,20 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}): Promise
   let clockOffset = 0;
   const now = (): number => Date.now() + clockOffset;
   const webDir = fileURLToPath(new URL('../../../dist/web', import.meta.url));
-  const { address, context, stop } = await startServer({ config, database, log, webDir, now });
+  const release = async (): Promise<void> => {
+    await database.close();
+    rmSync(DATA_DIR, { recursive: true, force: true });
+  };
+  const { address, context, stop } = await startServer({
+    config,
+    database,
+    log,
+    webDir,
+    now,
+  }).catch(async (error: unknown) => {
+    await release();
+    throw error;
+  });
 
   async function addMember(fields: MemberFields = {}): Promise<Member> {
     const id = fields.id ?? randomUUID();
@@ -90,10 +103,6 @@ export async function startTestServer(settings: NodeJS.ProcessEnv = {}): Promise
     addMember,
     stamp: (offsetMs = 0) => toStamp(now() + offsetMs),
     setClock: (instant) => void (clockOffset = new Date(instant).getTime() - Date.now()),
-    async stop() {
-      await stop();
-      await database.close();
-      rmSync(DATA_DIR, { recursive: true, force: true });
-    },
+    stop: () => stop().then(release),
   };
 }
