@@ -2,6 +2,7 @@ import { DAY_MS, defaultProfile, isProAt, PROFILE_ID, type Profile, type User } 
 import { useEffect, useState } from 'react';
 import { useRecord, useRecordStore } from './records';
 import { useSession } from './session';
+import { useDay } from './today';
 
 export function useUser(): User {
   const current = useSession((session) => session.user);
@@ -21,8 +22,16 @@ export function useIsPro(): boolean {
     // A day at a time, as a timer overflows after 24 days.
     const wait = Math.min(Date.parse(user.proExpiresAt) - store.clock().now, DAY_MS);
     const timer = setTimeout(() => setCheckedAt(store.clock().now), wait);
-    return () => clearTimeout(timer);
-  }, [pro, user.proExpiresAt, checkedAt, store]);
+    // Timers stand still while a device sleeps, but the day is looked at again on waking.
+    const unsubscribe = useDay.subscribe(() => {
+      const { now } = store.clock();
+      if (!isProAt(user, now)) setCheckedAt(now);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [pro, user, checkedAt, store]);
   return pro;
 }
 

@@ -7,6 +7,7 @@ import { createApp } from './app';
 import { loadSigningKeys } from './auth/signing-keys';
 import type { Config } from './config';
 import type { Context } from './context';
+import { reportWorkerOf } from './reports/worker';
 
 const SHUTDOWN_GRACE_MS = 5000;
 
@@ -56,10 +57,12 @@ export async function startServer({
     url: config.PUBLIC_URL ?? address,
   };
   server.on('request', createApp(context, webDir));
+  const reportWorker = reportWorkerOf(context);
+  reportWorker.start();
 
   async function stop(): Promise<void> {
     const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-    await once(server.close(), 'close');
+    await Promise.all([once(server.close(), 'close'), reportWorker.stop()]);
     clearTimeout(deadline);
   }
   return { context, address, stop };

@@ -1,0 +1,74 @@
+import { MINUTE_MS } from '@habit/core';
+import type { Period } from '@habit/core/report';
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+import type { Context } from '../context';
+import { claimReport, type ReportKey } from './queue';
+import { runReport } from './run';
+import { closingPeriods, openDueReport, schedulePeriod } from './schedule';
+
+const TICK_MS = MINUTE_MS;
+
+export interface ReportWorker {
+  start(): void;
+  /** Works until nothing is waiting. Never rejects. */
+  wake(): Promise<void>;
+  /** Runs one pending report now, beside whatever else is under way. */
+  run(report: ReportKey): Promise<void>;
+  stop(): Promise<void>;
+}
+
+function createReportWorker(context: Context): ReportWorker {
+  const stopping = new AbortController();
+  const scheduled = new Map<Period, string>();
+  let latest = Promise.resolve();
+  let waiting = false;
+  let timer: NodeJS.Timeout | undefined;
+
+  async function runNext(only?: ReportKey): Promise<boolean> {
+    const report = await claimReport(context, only);
+    if (report) await runReport(context, report, stopping.signal);
+    return report !== undefined;
+  }
+
+  async function work(): Promise<void> {
+    waiting = false;
+    for (const closing of closingPeriods(context.now())) {
+      if (scheduled.get(closing.period) === closing.periodStart) continue;
+      await schedulePeriod(context, closing);
+      scheduled.set(closing.period, closing.periodStart);
+    }
+    // Automatic reports are opened one at a time, so one that a member asks for never waits for them all.
+    while (!stopping.signal.aborted && ((await runNext()) || (await openDueReport(context))))
+      await letRequestsIn();
+  }
+
+  function wake(): Promise<void> {
+    if (waiting || stopping.signal.aborted) return latest;
+    waiting = true;
+    return (latest = latest
+      .then(work)
+      .catch((error: unknown) => context.log.error({ err: error }, 'The report worker failed')));
+  }
+
+  return {
+    wake,
+    run: async (report) => void (await runNext(report)),
+    start() {
+      timer = setInterval(wake, TICK_MS);
+      void wake();
+    },
+    stop() {
+      clearInterval(timer);
+      stopping.abort();
+      return latest;
+    },
+  };
+}
+
+const workers = new WeakMap<Context, ReportWorker>();
+
+/** Each server has one, shared by its routes and its start and stop. */
+export function reportWorkerOf(context: Context): ReportWorker {
+  if (!workers.has(context)) workers.set(context, createReportWorker(context));
+  return workers.get(context)!;
+}
