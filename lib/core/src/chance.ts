@@ -26,3 +26,10 @@ export function chanceOfGap(a: readonly number[], b: readonly number[]): number 
   const within = squares(a, mean(a)) + squares(b, mean(b));
   return studentTail(Math.atan2(Math.sqrt(between), Math.sqrt(within)), count - 2);
 }
+
+/** The same test on ranks, where a few extreme values count for no more than others. */
+export function chanceOfOrder(a: readonly number[], b: readonly number[]): number {
+  const all = [...a, ...b];
+  const rank = (value: number): number => sum(all.map((other) => Math.sign(value - other)));
+  return chanceOfGap(a.map(rank), b.map(rank));
+}

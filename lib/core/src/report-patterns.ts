@@ -1,13 +1,14 @@
 import { averageOf, weakestWeekday, type DayScore } from './analytics';
-import { chanceOfGap } from './chance';
+import { chanceOfGap, chanceOfOrder } from './chance';
 import { weekdayOf, WEEKDAYS_IN_ORDER } from './dates';
 import { scoreChange } from './score';
 import { countTriggers } from './trigger-counts';
 
 const MIN_GROUP_DAYS = 3;
 const MIN_GAP_POINTS = 5;
-/** How often each kind of pattern may be claimed in a history that has none. */
-const FALSE_CLAIM_RATE = 0.001;
+const MAX_CHANCE_OF_GAP = 0.0005;
+/** A few terrible days that happen to fall together fool the test on scores, but not the one on ranks. */
+const MAX_CHANCE_OF_ORDER = 0.02;
 
 /** How some days differed from the others. */
 export interface Contrast {
@@ -30,7 +31,8 @@ export function clearContrast(
   const scores = (group: readonly DayScore[]): number[] => group.map((day) => day.overallScore);
   const clear =
     Math.abs(gap) >= MIN_GAP_POINTS &&
-    chanceOfGap(scores(days), scores(others)) * tries <= FALSE_CLAIM_RATE;
+    chanceOfGap(scores(days), scores(others)) * tries <= MAX_CHANCE_OF_GAP &&
+    chanceOfOrder(scores(days), scores(others)) * tries <= MAX_CHANCE_OF_ORDER;
   return clear ? { days: days.length, average, othersAverage, gap } : undefined;
 }
 
