@@ -84,6 +84,14 @@ CREATE TABLE "deleted_accounts" (
 	"id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "due_reports" (
+	"user_id" uuid NOT NULL,
+	"period" text NOT NULL,
+	"period_start" date NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "due_reports_user_id_period_period_start_pk" PRIMARY KEY("user_id","period","period_start")
+);
+--> statement-breakpoint
 CREATE TABLE "flags" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"target_type" text NOT NULL,
@@ -137,6 +145,12 @@ CREATE TABLE "mail_tokens" (
 	"email" text NOT NULL,
 	"user_id" uuid,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "model_consents" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"recipient" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "posts" (
@@ -202,6 +216,27 @@ CREATE TABLE "replaced_check_ins" (
 	CONSTRAINT "replaced_check_ins_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"user_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"period" text NOT NULL,
+	"period_start" date NOT NULL,
+	"status" text NOT NULL,
+	"final" boolean NOT NULL,
+	"summary" text DEFAULT '' NOT NULL,
+	"strengths" text[] DEFAULT '{}' NOT NULL,
+	"weak_spots" text[] DEFAULT '{}' NOT NULL,
+	"focus" text[] DEFAULT '{}' NOT NULL,
+	"figures" jsonb,
+	"model" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"run_at" timestamp (3) with time zone NOT NULL,
+	"claim" uuid,
+	"attempts" smallint NOT NULL,
+	CONSTRAINT "reports_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "reports_user_id_period_start_period_unique" UNIQUE("user_id","period_start","period")
+);
+--> statement-breakpoint
 CREATE TABLE "rules" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -215,6 +250,12 @@ CREATE TABLE "rules" (
 	"active" boolean NOT NULL,
 	"archived_over_limit" boolean NOT NULL,
 	CONSTRAINT "rules_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "scheduled_periods" (
+	"period" text NOT NULL,
+	"period_start" date NOT NULL,
+	CONSTRAINT "scheduled_periods_period_period_start_pk" PRIMARY KEY("period","period_start")
 );
 --> statement-breakpoint
 CREATE TABLE "secrets" (
@@ -302,6 +343,7 @@ ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "due_reports" ADD CONSTRAINT "due_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flags" ADD CONSTRAINT "flags_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flags" ADD CONSTRAINT "flags_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flags" ADD CONSTRAINT "flags_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -310,11 +352,13 @@ ALTER TABLE "images" ADD CONSTRAINT "images_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_tokens" ADD CONSTRAINT "mail_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "model_consents" ADD CONSTRAINT "model_consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_limits" ADD CONSTRAINT "rate_limits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "replaced_check_ins" ADD CONSTRAINT "replaced_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rules" ADD CONSTRAINT "rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_completions" ADD CONSTRAINT "task_completions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -329,6 +373,7 @@ CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");
 CREATE INDEX "comments_waiting" ON "comments" USING btree ("created_at","id") WHERE reported;--> statement-breakpoint
 CREATE INDEX "comments_hidden" ON "comments" USING btree ("created_at","id") WHERE hidden and not reported;--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "due_reports_due_at_index" ON "due_reports" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "flags_reporter_id_index" ON "flags" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "flags_post_id_index" ON "flags" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "flags_comment_id_index" ON "flags" USING btree ("comment_id");--> statement-breakpoint
@@ -346,6 +391,7 @@ CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--
 CREATE INDEX "rate_limits_user_id_index" ON "rate_limits" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "replaced_check_ins_user_id_revision_index" ON "replaced_check_ins" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "reports_run_at_index" ON "reports" USING btree ("run_at") WHERE "reports"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "rules_user_id_revision_index" ON "rules" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
