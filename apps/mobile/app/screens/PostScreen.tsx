@@ -29,7 +29,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
     <Screen
       ownScroll
       title={t('post.title')}
-      trailing={<RefreshButton list={posts} />}
+      trailing={<RefreshButton list={comments} />}
       pinned={(posts.offline || posts.error) && <ListNotice list={posts} />}
       footer={post && <Button icon="message-circle" {...write} />}
     >

@@ -6,11 +6,11 @@ import { Card } from '@/components/Card';
 import { Emoji } from '@/components/Emoji';
 import { Inline } from '@/components/Stack';
 import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { space } from '@/constants/tokens';
 import { Byline } from './Byline';
 import { ContentAction } from './ContentAction';
+import { MemberText } from './MemberText';
 import { PostButton } from './PostButton';
 import type { Target } from './ReportSheet';
 import { useMark } from './use-mark';
@@ -42,13 +42,11 @@ export function PostCard({ post, inList, onComments, ...actions }: PostCardProps
         <Tag tone={tone} label={t(`types.${post.type}`)} />
       </Byline>
       {inList ? (
-        <Touchable onPress={onComments}>
-          <Text numberOfLines={LINES_IN_A_LIST}>{post.text}</Text>
+        <Touchable onPress={onComments} style={styles.text}>
+          <MemberText text={post.text} numberOfLines={LINES_IN_A_LIST} />
         </Touchable>
       ) : (
-        <Text selectable style={styles.whole}>
-          {post.text}
-        </Text>
+        <MemberText selectable text={post.text} style={styles.text} />
       )}
       <Inline wrap gap="xs" style={styles.controls}>
         <PostButton
@@ -79,8 +77,8 @@ export function PostCard({ post, inList, onComments, ...actions }: PostCardProps
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingBottom: 6 },
-  whole: { paddingVertical: space.sm },
+  card: { gap: 2, paddingBottom: 6 },
+  text: { paddingVertical: space.sm },
   controls: { marginHorizontal: -space.sm },
   right: { marginLeft: 'auto' },
 });

@@ -9,10 +9,10 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Inline, Stack } from '@/components/Stack';
 import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
 import { toast, toastError } from '@/components/Toast';
 import { Byline } from './Byline';
 import { keys } from './cache';
+import { MemberText } from './MemberText';
 import { useCache } from './use-cache';
 import { useChange } from './use-change';
 
@@ -44,14 +44,15 @@ export function ReportedCard({ item, status }: ReportedCardProps): ReactElement 
   });
   return (
     <Card role="article">
-      <Byline content={item}>
+      <Inline wrap>
         <Tag label={t(`moderation.targets.${item.targetType}`)} />
         <Tag
           tone={item.hidden ? 'orange' : 'blue'}
           label={t(item.hidden ? 'moderation.isHidden' : 'moderation.isVisible')}
         />
-      </Byline>
-      <Text selectable>{item.text}</Text>
+      </Inline>
+      <Byline content={item} />
+      <MemberText selectable text={item.text} />
       <Stack gap="xs">
         {item.reasons.map((reason, index) => (
           <Notice key={index} icon="flag" message={reason} />

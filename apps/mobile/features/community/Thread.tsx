@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/tokens';
 import { Byline } from './Byline';
 import { ContentAction } from './ContentAction';
+import { MemberText } from './MemberText';
 import { PagedList } from './PagedList';
 import { PostCard } from './PostCard';
 import type { Target } from './ReportSheet';
@@ -45,7 +46,7 @@ export function Thread({ post, comments, onWrite, onReport }: ThreadProps): Reac
           <Byline content={comment}>
             <ContentAction targetType="comment" content={comment} onReport={onReport} />
           </Byline>
-          <Text selectable>{comment.text}</Text>
+          <MemberText selectable text={comment.text} />
         </Card>
       )}
       empty={<Text color={colors.textSoft}>{t('comment.empty')}</Text>}

@@ -11,7 +11,7 @@ export const keys = {
   content: ['community', 'content'],
   posts: ['community', 'content', 'posts'],
   shelf: (shelf: Shelf) => [...keys.posts, shelf],
-  post: (id: string) => [...keys.posts, id],
+  post: (id: string) => [...keys.posts, 'open', id],
   comments: (postId: string) => [...keys.content, 'comments', postId],
   queue: (status: string) => ['community', 'queue', status],
   blocks: ['community', 'blocks'],
@@ -28,7 +28,12 @@ export function onePage<Item>(page: Page<Item>): Pages<Item> {
 export class CommunityCache {
   readonly live = new QueryClient({
     defaultOptions: {
-      queries: { retry: false, staleTime: FRESH_MS, refetchOnReconnect: 'always' },
+      queries: {
+        retry: false,
+        staleTime: FRESH_MS,
+        refetchOnMount: 'always',
+        refetchOnReconnect: 'always',
+      },
       mutations: { networkMode: 'always' },
     },
   });

@@ -52,14 +52,13 @@ function useComments(postId: string): List<Comment> {
   });
 }
 
-/** A post and its comments, which refresh and go offline together. */
+/** A post and its comments, which load and go offline together. */
 export function useThread(id: string): { posts: List<Post>; comments: List<Comment> } {
   const posts = usePost(id);
   const comments = useComments(id);
   const together = {
     offline: posts.offline || comments.offline,
     fetching: posts.fetching || comments.fetching,
-    refresh: async () => void (await Promise.all([posts.refresh(), comments.refresh()])),
   };
   return { posts: { ...posts, ...together }, comments: { ...comments, ...together } };
 }

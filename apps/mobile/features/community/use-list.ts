@@ -25,6 +25,7 @@ export interface List<Item> {
   fetching: boolean;
   /** Undefined at the end of the list. */
   loadMore: (() => void) | undefined;
+  /** Goes back to one page, and reads again all that is showing. */
   refresh: () => Promise<void>;
 }
 
@@ -57,7 +58,7 @@ export function useList<Item>({ queryKey, read, keep, known }: ListSource<Item>)
     if (!online) return;
     const [first] = data?.pages ?? [];
     if (first && !error) cache.live.setQueryData(queryKey, onePage(first));
-    await cache.reload({ queryKey });
+    await cache.reload();
   }
 
   return {

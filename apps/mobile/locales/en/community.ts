@@ -3,7 +3,7 @@ export const community = {
   showMore: 'Show more',
   failed: "Couldn't load this",
   offlineMessage: 'The community needs a connection.',
-  offlineNotice: 'Offline. You can read what was loaded, and post once you are connected.',
+  offlineNotice: 'Offline. You can read, but not post.',
   nameless: 'Member',
   everyoneReads: 'Every member can read this.',
   when: '{{day}}, {{time}}',
@@ -71,7 +71,7 @@ export const community = {
   report: {
     open: 'Report or block {{name}}',
     why: 'What is wrong?',
-    reasons: { spam: 'Spam', abuse: 'Abuse or hate', harm: 'Harmful', other: 'Something else' },
+    reasons: { spam: 'Spam', abuse: 'Abuse or hate', harm: 'Harmful', other: 'Other' },
     chooseReason: 'Choose a reason',
     details: 'Details (optional)',
     hint: "Moderators read this. The author isn't told who reported.",
