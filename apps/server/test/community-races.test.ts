@@ -1,10 +1,7 @@
 import { COMMENTS_PER_HOUR, FLAGS_PER_HOUR } from '@habit/core/community';
 import { posts } from '@habit/db/schema/posts';
-import { users } from '@habit/db/schema/users';
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { leaveCommunity } from '../src/community/leave';
 import { addMany, addNamed, comment, itemsOf, post } from './community-support';
 import { serverForFile } from './support';
 
@@ -13,14 +10,13 @@ const { db, database } = server.context;
 const moderator = await addNamed(server, 'Mo', { isModerator: true });
 const reason = { reason: 'Spam' };
 
+// The embedded database has one connection, so nothing can race on it.
+const race = test.runIf(server.context.config.DATABASE_URL);
+
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, n) => make(n)));
 const countOf = (answers, wanted) => answers.filter(({ status }) => status === wanted).length;
 
-const leave = ({ id }) =>
-  db.transaction(async (tx) => {
-    await leaveCommunity(tx, id);
-    await tx.delete(users).where(eq(users.id, id));
-  });
+const leave = async (member) => expect((await member.delete('/me')).status).toBe(204);
 
 const postsWithWrongCounts = () =>
   database.query(
@@ -34,7 +30,7 @@ beforeEach(async () => {
   await db.delete(posts);
 });
 
-test('of 30 posts, each sent twice at once, exactly 20 are made', async () => {
+race('of 30 posts, each sent twice at once, exactly 20 are made', async () => {
   const ada = await addNamed(server);
   const ids = await times(30, () => randomUUID());
   const answers = await times(60, (n) =>
@@ -44,7 +40,7 @@ test('of 30 posts, each sent twice at once, exactly 20 are made', async () => {
   expect(await db.$count(posts)).toBe(20);
 });
 
-test('the limits on comments and reports hold exactly, and end after an hour', async () => {
+race('the limits on comments and reports hold exactly, and end after an hour', async () => {
   const [ada, ben] = await addMany(server, 2);
   const { id } = await post(ada);
   const replies = await times(COMMENTS_PER_HOUR + 5, () => comment(ada, id));
@@ -59,7 +55,7 @@ test('the limits on comments and reports hold exactly, and end after an hour', a
   expect(await comment(ada, id)).toHaveProperty('id');
 });
 
-test('reports that arrive together hide a post at exactly three', async () => {
+race('reports that arrive together hide a post at exactly three', async () => {
   const [author, ...reporters] = await addMany(server, 7);
   const { id } = await post(author);
   await times(4, (n) => reporters[n % 2].post(`/posts/${id}/flags`, reason));
@@ -87,7 +83,7 @@ test('a member who leaves takes their part with them; what they helped hide stay
   ]);
 });
 
-test('counts match their rows while members act on each other and half of them leave', async () => {
+race('counts match their rows while members act on each other and half of them leave', async () => {
   const members = await addMany(server, 8);
   const made = await Promise.all(members.map((member) => post(member)));
   const statuses = [];

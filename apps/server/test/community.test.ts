@@ -1,6 +1,7 @@
 import { posts } from '@habit/db/schema/posts';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
+import { createSweep } from '../src/auth/sweep';
 import { addNamed, comment, itemsOf, post } from './community-support';
 import { serverForFile } from './support';
 
@@ -111,9 +112,12 @@ test("the day's 20 posts come back at the member's midnight, and in no other way
   server.setClock('2027-01-07T04:59:00Z');
   await expectRefused();
   server.setClock('2027-01-07T05:00:00Z');
+  await createSweep(server.context)();
   await use(20);
   server.setClock('2027-01-07T06:01:00Z');
   await expectRefused();
+  server.setClock('2027-01-08T06:00:00Z');
+  await use(1);
 });
 
 test('a block parts two members both ways until it is lifted', async () => {

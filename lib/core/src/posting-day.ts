@@ -1,9 +1,10 @@
 import { dateInZone, DAY_MS, HOUR_MS, MINUTE_MS } from './dates';
 
-const SHORTEST_DAY_MS = 20 * HOUR_MS;
+/** A posting day ends at least this long after the last, so hopping between zones gains nothing. */
+export const SHORTEST_DAY_MS = 20 * HOUR_MS;
 
-/** Found by halving, as a clock change can skip or repeat midnight itself. */
-function nextMidnight(instant: number, timeZone: string): number {
+/** For the server only. Found by halving, as a clock change can skip or repeat midnight itself. */
+export function nextMidnight(instant: number, timeZone: string): number {
   const date = dateInZone(instant, timeZone);
   let before = Math.floor(instant / MINUTE_MS);
   let after = before + (2 * DAY_MS) / MINUTE_MS;
@@ -13,12 +14,4 @@ function nextMidnight(instant: number, timeZone: string): number {
     else before = middle;
   }
   return after * MINUTE_MS;
-}
-
-/**
- * When a count of posts that begins now starts again: at the member's midnight. One that comes
- * too soon after the last is passed over, so hopping between zones gains nothing. Server only.
- */
-export function postingDayEnd(now: number, timeZone: string, lastEnd = 0): number {
-  return nextMidnight(Math.max(now, lastEnd + SHORTEST_DAY_MS), timeZone);
 }
