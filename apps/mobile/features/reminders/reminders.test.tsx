@@ -4,7 +4,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { Linking, Platform } from 'react-native';
 import { navigationRef } from '@/app/routes';
 import { endSession } from '@/data/session';
-import { readDay } from '@/data/today';
+import { readDay, useDay } from '@/data/today';
 import { reminderScheduler as fake } from '@/testing/fake-reminder-scheduler';
 import { comeToForeground } from '@/testing/foreground';
 import { renderApp, renderWithStore } from '@/testing/render';
@@ -70,6 +70,21 @@ test('denied permission is explained, and the reminder starts once it is given',
   await comeToForeground();
   await expectLastCall('schedule', '21:00', []);
   expect(screen.queryByText(DENIED)).toBeNull();
+});
+
+test('a change of zone while the app is open reschedules at the next look at the clock', async () => {
+  await renderWithStore(<Settings />, { records: [REMINDERS_ON] });
+  await expectLastCall('schedule', '21:00', []);
+  fake.reset();
+  const lookAtClock = () => act(async () => useDay.setState({ smallHours: false }));
+  await lookAtClock();
+  expect(fake.calls).toEqual([]);
+  const zone = jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({ timeZone: 'Pacific/Chatham' });
+  await lookAtClock();
+  await expectLastCall('schedule', '21:00', []);
+  zone.mockRestore();
 });
 
 test('closing the app keeps the reminders, and signing out cancels them', async () => {
