@@ -1,18 +1,14 @@
 import { scoresUntil, within } from '@habit/core/analytics';
 import type { ReactElement } from 'react';
-import { Loading } from '@/components/EmptyState';
 import { datedRecords, recordsById } from '@/data/store/selectors';
 import { useToday } from '@/data/today';
-import { AreasCard } from './AreasCard';
-import { MonthsCard } from './MonthsCard';
+import { Breakdowns } from './Breakdowns';
 import { NoTrends } from './NoTrends';
 import { PeriodPicker } from './PeriodPicker';
 import { PeriodStats } from './PeriodStats';
 import { ScoreCard } from './ScoreCard';
-import { TriggersCard } from './TriggersCard';
 import { usePeriod } from './use-period';
 import { useRecordsInView } from './use-records-in-view';
-import { WeekdaysCard } from './WeekdaysCard';
 
 export function Trends(): ReactElement {
   const records = useRecordsInView();
@@ -34,16 +30,12 @@ export function Trends(): ReactElement {
         <>
           <PeriodStats {...scores} />
           <ScoreCard {...scores} />
-          {complete ? (
-            <AreasCard checkIns={checkIns} areas={recordsById(records, 'areas')} />
-          ) : (
-            <Loading />
-          )}
-          <WeekdaysCard {...scores} />
-          {complete && (
-            <TriggersCard checkIns={checkIns} triggers={recordsById(records, 'triggers')} />
-          )}
-          <MonthsCard {...scores} />
+          <Breakdowns
+            {...scores}
+            checkIns={complete ? checkIns : undefined}
+            areas={recordsById(records, 'areas')}
+            triggers={recordsById(records, 'triggers')}
+          />
         </>
       )}
     </>
