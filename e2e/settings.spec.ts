@@ -87,15 +87,15 @@ test('deleting the account is confirmed, and clears every device', async ({
   await page.goto('/settings');
   await device.tap('Delete account');
   await expect(device.text(/Cancel it in the App Store or Google Play/)).toBeVisible();
-  await expect(device.button('Delete everything')).toBeDisabled();
+  await expect(device.button('Delete forever')).toBeDisabled();
   await page.getByRole('checkbox', { name: /^I understand/ }).tap();
   await expectAccessible(page);
   await context.setOffline(true);
-  await device.tap('Delete everything');
+  await device.tap('Delete forever');
   await expect(device.text('No connection – try again')).toBeVisible();
   await context.setOffline(false);
-  await device.tap('Delete everything');
-  await expect(device.text('Your account has been deleted')).toBeVisible();
+  await device.tap('Delete forever');
+  await expect(device.text(/^This account was deleted/)).toBeVisible();
   expect((await member.get('/me')).body.code).toBe('account_deleted');
 
   await other.comeToForeground();

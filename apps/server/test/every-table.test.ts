@@ -1,9 +1,10 @@
+import { DAY_MS } from '@habit/core';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { serverForFile } from './support';
 
 const NOT_PERSONAL = ['deleted_accounts', 'secrets'];
-const NOT_EXPORTED = ['rate_limits', 'sessions'];
+const NOT_EXPORTED = ['mail_tokens', 'rate_limits', 'sessions'];
 const HIDDEN_COLUMN = /_hash$|^(epoch|revision|reported|user_id|author_id|reporter_id)$/;
 
 const server = await serverForFile();
@@ -41,7 +42,7 @@ async function fillEveryTable(member, mark, other) {
     bool: false,
     date: '2027-01-06',
     jsonb: [],
-    timestamptz: server.stamp(),
+    timestamptz: server.stamp(DAY_MS),
     bytea: '\\x01ff',
   };
 
@@ -131,7 +132,9 @@ test("deletion empties every table of the account, and leaves other people's row
   const [mark, strangersMark] = [member, stranger].map(({ id }) => id.slice(0, 8));
   expect(await tablesHolding(member.id)).toEqual(personalTables().sort());
 
+  await server.api.post('/auth/magic', { email: member.email });
   expect((await member.delete('/me')).status).toBe(204);
+  // The member's id, address and texts all contain the mark.
   expect(await tablesHolding(mark)).toEqual(['deleted_accounts']);
   const withoutTheirBlock = personalTables().filter((name) => name !== 'blocks');
   expect(await tablesHolding(strangersMark)).toEqual(withoutTheirBlock.sort());

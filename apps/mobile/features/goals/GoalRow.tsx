@@ -19,7 +19,12 @@ export function GoalRow({ goal, tag, ...row }: GoalRowProps): ReactElement {
   const { t } = useTranslation('goals');
   const { uri, pickedAt, fault } = useVisionImage(goal.imagePath);
   return (
-    <Row title={goal.title} subtitle={goal.why} {...row}>
+    <Row title={goal.title} {...row}>
+      {goal.why !== '' && (
+        <Text variant="caption" color={colors.textSoft} numberOfLines={3}>
+          {goal.why}
+        </Text>
+      )}
       {tag || uri || pickedAt || fault ? (
         <Stack style={styles.details}>
           {uri !== undefined && <VisionImage uri={uri} />}

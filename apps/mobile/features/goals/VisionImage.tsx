@@ -8,7 +8,12 @@ export function VisionImage({ uri }: { uri: string }): ReactElement {
   const { t } = useTranslation('goals');
   // A copy in the library's disk cache would outlive a sign-out.
   return (
-    <Image source={{ uri }} alt={t('image.label')} cachePolicy="memory" style={styles.image} />
+    <Image
+      source={{ uri }}
+      accessibilityLabel={t('image.label')}
+      cachePolicy="memory"
+      style={styles.image}
+    />
   );
 }
 

@@ -2,7 +2,7 @@ import type { Stamp } from '@habit/core';
 import { imagePathOf, type ImageFault } from '@habit/core/images';
 import { create } from 'zustand';
 import { newId } from '@/data/new-id';
-import { useSession } from '@/data/session';
+import { currentUserId } from '@/data/session';
 import { userPrefix } from '@/data/storage';
 import { readValue, updateValue } from '@/data/stored-value';
 import { files } from '@/device/files';
@@ -27,7 +27,7 @@ const listKey = (userId: string): string => `${userPrefix(userId)}kept-images`;
 export const imageFile = (userId: string, path: string): string => userPrefix(userId) + path;
 
 /** A transfer that ends after a sign-out must not bring data back. */
-const isSignedIn = (userId: string): boolean => useSession.getState().user?.id === userId;
+const isSignedIn = (userId: string): boolean => currentUserId() === userId;
 
 export async function readKeptImages(userId: string): Promise<KeptImages> {
   return (await readValue<KeptImages>(storage, listKey(userId))) ?? {};

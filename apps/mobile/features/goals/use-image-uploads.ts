@@ -1,18 +1,18 @@
 import { isAxiosError } from 'axios';
 import { useEffect } from 'react';
 import { useMemberData } from '@/data/member-context';
+import { followDisk } from '@/data/session';
 import type { SyncScheduler } from '@/data/sync/scheduler';
 import { files } from '@/device/files';
 import { followKeptImages } from './kept-images';
 import { exchangeImages } from './waiting-images';
 
 const RETRY_MS = 30_000;
-/** A sign-out removes the records just after the screens have gone. */
-const AFTER_SIGN_OUT_MS = 2000;
 
+/** Waits for a sign-out that is under way: the files go only if the records did. */
 function removeLeftovers(): void {
-  files
-    .removeLeftovers()
+  followDisk()
+    .then(files.removeLeftovers)
     .catch((error: unknown) => console.warn('Old files were not removed', error));
 }
 
@@ -39,6 +39,6 @@ export function useImageUploads(): void {
   useEffect(() => followSync(store.userId, sync), [store, sync]);
   useEffect(() => {
     removeLeftovers();
-    return () => void setTimeout(removeLeftovers, AFTER_SIGN_OUT_MS);
+    return removeLeftovers;
   }, []);
 }

@@ -9,7 +9,6 @@ import { FooterButtons } from '@/components/FooterButtons';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/Toast';
 import type { EditorProps } from '@/components/use-editor';
 import { colors } from '@/constants/tokens';
 import { useUser } from '@/data/member';
@@ -24,8 +23,7 @@ export function DeleteAccountSheet({ open, onClose }: EditorProps<never>): React
     async mutationFn() {
       await deleteMe({ userId });
       await tokenStorage.clear();
-      await endSession('remove');
-      toast(t('deletion.done'));
+      await endSession('remove', { reason: 'deleted' });
     },
   });
   const footer = (

@@ -22,8 +22,7 @@ export const settings = {
     subscription:
       "Deleting your account doesn't end a subscription. Cancel it in the App Store or Google Play, or you will still be charged.",
     understood: 'I understand that my data will be gone for good',
-    action: 'Delete everything',
-    done: 'Your account has been deleted',
+    action: 'Delete forever',
   },
   about: 'About',
   privacy: 'Privacy policy',

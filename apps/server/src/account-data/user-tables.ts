@@ -1,7 +1,7 @@
 import type { Query } from '@habit/db/database';
 
 /** Secrets and the server's own bookkeeping. */
-const WITHHELD_TABLES = ['sessions', 'rate_limits'];
+const WITHHELD_TABLES = ['sessions', 'mail_tokens', 'rate_limits'];
 /** The same, and `reported`, which tells what other members did. */
 const WITHHELD_COLUMNS = /_hash$|^(epoch|revision|reported)$/;
 const OWNER_COLUMNS = ['user_id', 'author_id', 'reporter_id'];
