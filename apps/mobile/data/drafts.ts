@@ -1,35 +1,51 @@
 import type { Draft, LocalDate } from '@habit/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { userPrefix, type Storage } from './storage';
-import { readValue, updateValue } from './stored-value';
-
-type DraftsByDate = Readonly<Record<LocalDate, Draft>>;
+import type { Queue } from './queue';
+import type { Disk, DraftsByDate } from './store/disk';
 
 /** Check-ins that were begun and neither saved nor discarded. They stay on this device. */
 export interface Drafts {
   state: StoreApi<DraftsByDate>;
   /** Shows at once, and resolves when it is on disk. Undefined removes the draft. */
   put(date: LocalDate, draft: Draft | undefined): Promise<void>;
+  /** Takes in what is on disk, such as another tab's drafts. */
+  reload(): Promise<void>;
 }
 
-function withDraft(
-  drafts: DraftsByDate | undefined,
-  date: LocalDate,
-  draft: Draft | undefined,
-): DraftsByDate {
-  const { [date]: _, ...others } = drafts ?? {};
-  return draft ? { ...others, [date]: draft } : others;
+type Changes = Map<LocalDate, Draft | undefined>;
+
+function withChanges(drafts: DraftsByDate, changes: Changes): DraftsByDate {
+  const next = { ...drafts };
+  for (const [date, draft] of changes) {
+    if (draft) next[date] = draft;
+    else delete next[date];
+  }
+  return next;
 }
 
-export async function openDrafts(storage: Storage, userId: string): Promise<Drafts> {
-  const key = `${userPrefix(userId)}drafts`;
-  const stored = (await readValue<DraftsByDate>(storage, key)) ?? {};
-  const state = createStore<DraftsByDate>(() => stored);
+export function createDrafts(disk: Disk, inTurn: Queue): Drafts {
+  const state = createStore<DraftsByDate>(() => ({}));
+  /** These stay on the screen even if the disk refuses them, and go with the next write. */
+  const unwritten: Changes = new Map();
+
+  /** Takes all that is waiting, so that fast typing on a slow disk builds no backlog. */
+  async function flush(): Promise<void> {
+    if (unwritten.size === 0) return;
+    const changes = new Map(unwritten);
+    await disk.updateDrafts((drafts) => withChanges(drafts, changes));
+    for (const [date, draft] of changes) {
+      if (unwritten.get(date) === draft) unwritten.delete(date);
+    }
+  }
+
   return {
     state,
-    async put(date, draft) {
-      state.setState((drafts) => withDraft(drafts, date, draft), true);
-      await updateValue<DraftsByDate>(storage, key, (drafts) => withDraft(drafts, date, draft));
+    put(date, draft) {
+      unwritten.set(date, draft);
+      state.setState((drafts) => withChanges(drafts, unwritten), true);
+      return inTurn(flush);
     },
+    reload: () =>
+      inTurn(async () => state.setState(withChanges(await disk.readDrafts(), unwritten), true)),
   };
 }

@@ -1,30 +1,23 @@
 import {
   isSameRecord,
   latestStamp,
+  mergeRecords,
   parseRecord,
   toStamp,
   type AnyRecord,
-  type Change,
   type Kind,
   type PushResult,
   type RecordOf,
   type Refusal,
   type StampField,
 } from '@habit/core';
-
-/** Differences this small are the network's delay, not a wrong clock. */
-const CLOCK_TOLERANCE_MS = 2000;
-
-type OwnStamp = StampField | 'createdAt';
-
-/** Stamps made by a clock that has not been checked against the server's since. */
-interface UncheckedStamps {
-  fields: OwnStamp[];
-  /** The correction that the clock had then. */
-  offset: number;
-  /** They must stay later than this: the version that was edited. */
-  after: number;
-}
+import {
+  DEVICE_STAMPS,
+  withRightStamps,
+  type Clock,
+  type DeviceStamps,
+  type UncheckedStamps,
+} from './unchecked-stamps';
 
 export interface Unsent {
   /** The server's version as last seen, which a discarded write falls back to. */
@@ -36,14 +29,7 @@ export interface Unsent {
 /** A record with its sync state. They are stored in one value, so a crash can't part them. */
 export interface Entry<R extends AnyRecord = AnyRecord> {
   record: R;
-  revision: number;
   unsent?: Unsent;
-}
-
-export interface Clock {
-  /** The device's time with the offset applied. */
-  now: number;
-  offset: number;
 }
 
 export type Edit = {
@@ -61,86 +47,83 @@ export type Edit = {
 
 export class InvalidRecordError extends Error {}
 
-function stampOf(record: AnyRecord, field: OwnStamp): number {
-  return Date.parse((record as Partial<Record<OwnStamp, string>>)[field] ?? '');
-}
-
-/** Moves unchecked stamps, all by the same amount, to where a right clock would have put them. */
-export function withCheckedStamps(entry: Entry, clock: Clock): Entry {
-  if (!entry.unsent?.unchecked) return entry;
-  const { unchecked, ...unsent } = entry.unsent;
-  const fields = unchecked.fields.filter((field) => !Number.isNaN(stampOf(entry.record, field)));
-  const times = fields.map((field) => stampOf(entry.record, field));
-  const drift = Math.min(clock.offset - unchecked.offset, clock.now - Math.max(...times));
-  const shift = Math.max(drift, unchecked.after + 1 - Math.min(...times));
-  if (Math.abs(shift) <= CLOCK_TOLERANCE_MS) return { ...entry, unsent };
-  const moved = fields.map((field, index) => [field, toStamp(times[index]! + shift)]);
-  return { ...entry, record: { ...entry.record, ...Object.fromEntries(moved) }, unsent };
-}
-
 export function edited(stored: Entry | undefined, edit: Edit, clock: Clock): Entry {
   const { kind, id, fields, stamp = ['updatedAt'], notAfter = Infinity } = edit;
   if (stored && fields?.provisional) return stored;
-  const before =
-    stored && stored.unsent?.unchecked?.offset !== clock.offset
-      ? withCheckedStamps(stored, clock)
-      : stored;
-  const after = before ? latestStamp(before.record) : 0;
+  const after = stored ? latestStamp(stored.record) : 0;
   const at = toStamp(Math.max(Math.min(clock.now, notAfter), after + 1));
   const parsed = parseRecord(kind, {
-    ...before?.record,
+    ...stored?.record,
     ...(stamp.includes('updatedAt') && { provisional: false }),
     ...(stamp.includes('restoredAt') && { deletedAt: null }),
+    // A provisional write gives way in its order too.
+    ...(fields?.provisional && { orderedAt: toStamp(0) }),
     ...fields,
     ...Object.fromEntries(stamp.map((field) => [field, at])),
     id,
   });
   if (!parsed.ok) throw new InvalidRecordError(parsed.message);
 
-  const earlier = before?.unsent?.unchecked;
-  const own: OwnStamp[] = before ? stamp : [...stamp, 'createdAt', 'orderedAt'];
-  const stamped = [...new Set([...(earlier?.fields ?? []), ...(clock.now > notAfter ? [] : own)])];
+  const earlier = stored?.unsent?.unchecked;
+  const made = DEVICE_STAMPS.filter((field) => (parsed.value as DeviceStamps)[field] === at);
+  const readings = Object.fromEntries(made.map((field) => [field, clock.now - clock.offset]));
   return {
     record: parsed.value,
-    revision: before?.revision ?? 0,
     unsent: {
-      server: before?.unsent ? before.unsent.server : (before?.record ?? null),
-      ...(stamped.length > 0 && {
-        unchecked: { fields: stamped, offset: clock.offset, after: earlier?.after ?? after },
-      }),
+      server: stored?.unsent ? stored.unsent.server : (stored?.record ?? null),
+      unchecked: {
+        readings: { ...earlier?.readings, ...readings },
+        after: earlier?.after ?? after,
+        ...(clock.now > notAfter && { notAfter }),
+      },
     },
   };
 }
 
-/** An unsent write is never overwritten here: it goes to the server, which merges. */
-export function received(entry: Entry | undefined, { record, revision }: Change): Entry {
-  if (entry && entry.revision >= revision) return entry;
-  return entry?.unsent
-    ? { ...entry, revision, unsent: { ...entry.unsent, server: record } }
-    : { record, revision };
+/** Happens once, before the first sending, so that sending again sends the same. */
+export function withCheckedStamps(entry: Entry, clock: Clock): Entry {
+  if (!entry.unsent?.unchecked) return entry;
+  const { unchecked, ...unsent } = entry.unsent;
+  return { record: withRightStamps(entry.record, unchecked, clock), unsent };
 }
 
-/** Gives up the unsent write for the server's version, if there is one. */
-export function reverted(entry: Entry): Entry | undefined {
-  if (!entry.unsent) return entry;
-  return entry.unsent.server
-    ? { record: entry.unsent.server, revision: entry.revision }
-    : undefined;
+/** The server's versions only ever move on, so merging them makes a late answer harmless. */
+function newest(known: AnyRecord | null | undefined, record: AnyRecord): AnyRecord {
+  return known ? mergeRecords(known, record) : record;
+}
+
+/** An unsent write is never overwritten here: it goes to the server, which merges. */
+export function received(entry: Entry | undefined, record: AnyRecord): Entry {
+  if (entry?.unsent)
+    return { ...entry, unsent: { ...entry.unsent, server: newest(entry.unsent.server, record) } };
+  if (!entry || isSameRecord(mergeRecords(entry.record, record), record)) return { record };
+  // The device knows something that this version lacks. Either the answer is late or the server lost it.
+  return { record: entry.record, unsent: { server: record } };
 }
 
 /** The unsent mark clears only for the very version that was sent. */
-export function answered(entry: Entry, sent: AnyRecord, result: PushResult): Entry | undefined {
-  const unchanged = isSameRecord(entry.record, sent);
-  if ('refusal' in result) {
-    return unchanged && entry.unsent
-      ? { ...entry, unsent: { ...entry.unsent, refusal: result.refusal } }
-      : entry;
-  }
-  const informed = received(entry, result);
-  return unchanged ? reverted(informed) : informed;
+export function answered(entry: Entry, sent: AnyRecord, result: PushResult): Entry {
+  const unsent = isSameRecord(entry.record, sent) ? entry.unsent : undefined;
+  if ('refusal' in result)
+    return unsent ? { ...entry, unsent: { ...unsent, refusal: result.refusal } } : entry;
+  return unsent ? { record: newest(unsent.server, result.record) } : received(entry, result.record);
 }
 
-/** After a restore the server may lack any record, and its old revisions mean nothing. */
+/** After a restore the server may lack any record. */
 export function forgottenByServer(entry: Entry): Entry {
-  return { record: entry.record, revision: 0, unsent: { ...entry.unsent, server: null } };
+  return { record: entry.record, unsent: { ...entry.unsent, server: null } };
+}
+
+/** Gives up a refused write for the server's version, if there is one. */
+export function discarded(entry: Entry): Entry | undefined {
+  if (!entry.unsent?.refusal) return entry;
+  return entry.unsent.server ? { record: entry.unsent.server } : undefined;
+}
+
+/** Lets a refused write be sent again, with any stamp that lies in the future brought back first. */
+export function retried(entry: Entry): Entry {
+  if (!entry.unsent?.refusal) return entry;
+  const { server } = entry.unsent;
+  const after = server ? latestStamp(server) + 1 : 0;
+  return { record: entry.record, unsent: { server, unchecked: { readings: {}, after } } };
 }

@@ -1,19 +1,13 @@
-import {
-  addDays,
-  isLive,
-  localDateOf,
-  monthOf,
-  type CheckIn,
-  type Kind,
-  type ScoresByDate,
-} from '@habit/core';
+import { addDays, localDateOf, monthOf, type Kind, type ScoresByDate } from '@habit/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { openDrafts, type Drafts } from '../drafts';
-import { createQueue } from '../queue';
-import { userPrefix, type Storage } from '../storage';
-import { readValue, updateValue, writeValue } from '../stored-value';
+import { createDrafts, type Drafts } from '../drafts';
+import { createQueue, type Queue } from '../queue';
+import type { Storage } from '../storage';
 import { bucketName, parseBucketName, type Bucket, type Buckets } from './buckets';
-import { edited, type Clock, type Edit, type Entry } from './entry';
+import { bucketIn, DRAFTS, openDisk, POSITION, type SyncPosition } from './disk';
+import { edited, type Edit, type Entry } from './entry';
+import { scoresWith } from './scores';
+import type { Clock } from './unchecked-stamps';
 
 /** Home and the check-in look no further back than this. */
 const RECENT_DAYS = 31;
@@ -24,12 +18,10 @@ export interface RecordState {
   scores: ScoresByDate;
   /** Until then, dated kinds hold only the recent months. */
   historyLoaded: boolean;
-}
-
-export interface SyncPosition {
-  cursor?: string;
-  /** What to add to the device's clock to get the server's. */
-  clockOffset: number;
+  /** False on a new device, until the server's first page is stored. */
+  fetched: boolean;
+  /** The names of the stored values that were set aside. */
+  unreadable: readonly string[];
 }
 
 export interface EntryChange {
@@ -51,25 +43,19 @@ export interface RecordStore {
   changeEntries(changes: EntryChange[]): Promise<void>;
   readPosition(): Promise<SyncPosition>;
   changePosition(change: (position: SyncPosition) => SyncPosition): Promise<void>;
+  removeUnreadable(): Promise<void>;
   /** Resolves once no write is under way; later ones are rejected. */
   close(): Promise<void>;
 }
 
-function scoresWith(scores: ScoresByDate, buckets: Buckets): ScoresByDate {
-  const months = Object.entries(buckets).filter(
-    ([name]) => parseBucketName(name).kind === 'checkIns',
-  );
-  if (months.length === 0) return scores;
-  const replaced = new Set(months.map(([name]) => parseBucketName(name).month));
-  const next = Object.fromEntries(
-    Object.entries(scores).filter(([date]) => !replaced.has(monthOf(date))),
-  );
-  for (const { record } of months.flatMap(([, bucket]) =>
-    Object.values(bucket as Bucket<CheckIn>),
-  )) {
-    if (isLive(record)) next[record.date] = record.overallScore;
+function withChanges(stored: Bucket, changes: EntryChange[]): Bucket {
+  const bucket = { ...stored };
+  for (const { id, change } of changes) {
+    const entry = change(bucket[id]);
+    if (entry) bucket[id] = entry;
+    else delete bucket[id];
   }
-  return next;
+  return bucket;
 }
 
 export async function openRecordStore(
@@ -77,10 +63,13 @@ export async function openRecordStore(
   userId: string,
   deviceNow: () => number = () => Date.now(),
 ): Promise<RecordStore> {
-  const bucketPrefix = `${userPrefix(userId)}records/`;
-  const positionKey = `${userPrefix(userId)}sync`;
-  const scoresKey = `${userPrefix(userId)}scores`;
-  const state = createStore<RecordState>(() => ({ buckets: {}, scores: {}, historyLoaded: false }));
+  const state = createStore<RecordState>(() => ({
+    buckets: {},
+    scores: {},
+    historyLoaded: false,
+    fetched: false,
+    unreadable: [],
+  }));
   const writeListeners = new Set<() => void>();
   const queue = createQueue();
   let closed = false;
@@ -88,8 +77,19 @@ export async function openRecordStore(
   let history: Promise<void> | undefined;
 
   const clock = (): Clock => ({ now: deviceNow() + clockOffset, offset: clockOffset });
-  const inTurn = (work: () => Promise<void>): Promise<void> =>
+  const inTurn: Queue = (work) =>
     queue(() => (closed ? Promise.reject(new Error('The store is closed')) : work()));
+  const inBackground = (work: Promise<unknown>): void =>
+    void work.catch((error: unknown) => closed || console.warn('The disk failed', error));
+  const noteUnreadable = (...names: string[]): void =>
+    state.setState(({ unreadable }) => ({ unreadable: [...new Set([...unreadable, ...names])] }));
+
+  const disk = openDisk(storage, userId, {
+    bucket: (name) => state.getState().buckets[name],
+    drafts: () => drafts.state.getState(),
+    noteUnreadable,
+  });
+  const drafts: Drafts = createDrafts(disk, inTurn);
 
   function show(buckets: Buckets): void {
     state.setState((shown) => ({
@@ -98,87 +98,72 @@ export async function openRecordStore(
     }));
   }
 
-  async function storedBucketNames(): Promise<string[]> {
-    return (await storage.keys())
-      .filter((key) => key.startsWith(bucketPrefix))
-      .map((key) => key.slice(bucketPrefix.length));
+  function follow(position: SyncPosition): SyncPosition {
+    const fetched = position.cursor !== undefined;
+    clockOffset = position.clockOffset;
+    if (fetched !== state.getState().fetched) state.setState({ fetched });
+    return position;
   }
 
-  async function readBuckets(names: string[]): Promise<Buckets> {
-    return Object.fromEntries(
-      await Promise.all(
-        names.map(async (name) => [
-          name,
-          (await readValue<Bucket>(storage, bucketPrefix + name)) ?? {},
-        ]),
-      ),
+  const readPosition = (): Promise<SyncPosition> => inTurn(() => disk.readPosition().then(follow));
+  const readBuckets = async (names: string[]): Promise<Buckets> =>
+    Object.fromEntries(
+      await Promise.all(names.map(async (name) => [name, await disk.readBucket(name)])),
     );
-  }
-
-  async function readPosition(): Promise<SyncPosition> {
-    return (await readValue<SyncPosition>(storage, positionKey)) ?? { clockOffset: 0 };
-  }
-
   /** The scores are only a copy, made again from the check-ins at each start, so nothing waits for this. */
-  function keepScores(): void {
-    queue(async () =>
-      closed ? undefined : writeValue(storage, scoresKey, state.getState().scores),
-    ).catch((error: unknown) => console.warn('The scores were not cached', error));
-  }
+  const keepScores = (): void =>
+    inBackground(inTurn(() => disk.writeScores(state.getState().scores)));
 
-  function changeEntries(changes: EntryChange[]): Promise<void> {
+  async function changeEntries(changes: EntryChange[]): Promise<void> {
+    if (changes.length === 0) return;
     const byBucket = new Map<string, EntryChange[]>();
     for (const each of changes) {
       const name = bucketName(each.kind, each.id);
       if (!byBucket.get(name)?.push(each)) byBucket.set(name, [each]);
     }
-    return inTurn(async () => {
+    await inTurn(async () => {
       const written: Record<string, Bucket> = {};
       try {
-        for (const [name, bucketChanges] of byBucket) {
-          written[name] = await updateValue<Bucket>(storage, bucketPrefix + name, (stored) => {
-            const bucket = { ...stored };
-            for (const { id, change } of bucketChanges) {
-              const entry = change(bucket[id]);
-              if (entry) bucket[id] = entry;
-              else delete bucket[id];
-            }
-            return bucket;
-          });
-        }
+        for (const [name, own] of byBucket)
+          written[name] = await disk.updateBucket(name, (stored) => withChanges(stored, own));
       } finally {
-        if (byBucket.size > 0) show(written);
-        if (changes.some(({ kind }) => kind === 'checkIns')) keepScores();
+        show(written);
       }
     });
+    if (changes.some(({ kind }) => kind === 'checkIns')) keepScores();
   }
 
   async function loadHistory(): Promise<void> {
     const isShown = (name: string): boolean => name in state.getState().buckets;
-    const older = await readBuckets((await storedBucketNames()).filter((name) => !isShown(name)));
+    const older = await readBuckets((await disk.list()).buckets.filter((name) => !isShown(name)));
     // A month that was written to in the meantime is newer than what was read.
     show(Object.fromEntries(Object.entries(older).filter(([name]) => !isShown(name))));
     state.setState(({ buckets }) => ({ historyLoaded: true, scores: scoresWith({}, buckets) }));
     keepScores();
   }
 
-  const stopWatching = storage.watch((key) => {
-    if (key.startsWith(bucketPrefix))
-      void queue(async () => show(await readBuckets([key.slice(bucketPrefix.length)])));
-  });
+  async function loadRecent(): Promise<void> {
+    const firstMonth = monthOf(addDays(localDateOf(deviceNow()), -RECENT_DAYS));
+    const isRecent = (name: string): boolean =>
+      (parseBucketName(name).month ?? firstMonth) >= firstMonth;
+    const [{ buckets, unreadable }, scores] = await Promise.all([disk.list(), disk.readScores()]);
+    state.setState({ scores });
+    noteUnreadable(...unreadable);
+    show(await readBuckets(buckets.filter(isRecent)));
+  }
 
-  const firstRecentMonth = monthOf(addDays(localDateOf(deviceNow()), -RECENT_DAYS));
-  const isRecent = (name: string): boolean =>
-    (parseBucketName(name).month ?? firstRecentMonth) >= firstRecentMonth;
-  const [drafts, names, position, scores = {}] = await Promise.all([
-    openDrafts(storage, userId),
-    storedBucketNames(),
-    readPosition(),
-    readValue<ScoresByDate>(storage, scoresKey),
-  ]);
-  clockOffset = position.clockOffset;
-  state.setState({ scores });
-  show(await readBuckets(names.filter(isRecent)));
+  const stopWatching = disk.watch((name) => {
+    const bucket = bucketIn(name);
+    if (bucket) inBackground(inTurn(() => readBuckets([bucket]).then(show)));
+    if (name === DRAFTS) inBackground(drafts.reload());
+    if (name === POSITION) inBackground(readPosition());
+  });
+  await Promise.all([inTurn(loadRecent), readPosition(), drafts.reload()]).catch(
+    (error: unknown) => {
+      stopWatching();
+      throw error;
+    },
+  );
 
   return {
     userId,
@@ -187,14 +172,14 @@ export async function openRecordStore(
     clock,
     changeEntries,
     readPosition,
-    loadHistory: () => (history ??= loadHistory()),
+    loadHistory: () =>
+      (history ??= loadHistory().catch((error: unknown) => {
+        history = undefined;
+        throw error;
+      })),
     async write(...edits) {
       await changeEntries(
-        edits.map((edit) => ({
-          kind: edit.kind,
-          id: edit.id,
-          change: (entry) => edited(entry, edit, clock()),
-        })),
+        edits.map((edit) => ({ ...edit, change: (entry) => edited(entry, edit, clock()) })),
       );
       for (const listener of writeListeners) listener();
     },
@@ -202,12 +187,11 @@ export async function openRecordStore(
       writeListeners.add(listener);
       return () => writeListeners.delete(listener);
     },
-    changePosition: (change) =>
-      inTurn(async () => {
-        ({ clockOffset } = await updateValue<SyncPosition>(storage, positionKey, (stored) =>
-          change(stored ?? { clockOffset: 0 }),
-        ));
-      }),
+    changePosition: (change) => inTurn(async () => void follow(await disk.updatePosition(change))),
+    async removeUnreadable() {
+      await disk.removeUnreadable(state.getState().unreadable);
+      state.setState({ unreadable: [] });
+    },
     async close() {
       stopWatching();
       await queue(async () => (closed = true));

@@ -1,6 +1,7 @@
 import {
   KINDS,
   MAX_PUSH_RECORDS,
+  MINUTE_MS,
   takesASlot,
   type PullPage,
   type PushResult,
@@ -19,6 +20,7 @@ import { unsentEntries, type UnsentEntry } from '../store/selectors';
 
 /** Characters of JSON; at three bytes each, still under the server's limit for a body. */
 const MAX_PUSH_LENGTH = 600_000;
+export const MAX_ROUND_TRIP_MS = 2 * MINUTE_MS;
 
 export interface SyncApi {
   pull(cursor: string | undefined): Promise<PullPage>;
@@ -38,29 +40,49 @@ function everyRecord(store: RecordStore): Write[] {
   );
 }
 
-/** The cursor is stored last, so after a crash the page is simply taken again. */
-async function pullPage(store: RecordStore, api: SyncApi): Promise<PullPage> {
-  const { cursor } = await store.readPosition();
-  const page = await api.pull(cursor);
+const deviceTime = (store: RecordStore): number => {
   const { now, offset } = store.clock();
-  // Taken on arrival, the offset errs towards the past, where the server refuses nothing.
-  const clockOffset = Date.parse(page.serverTime) - (now - offset);
+  return now - offset;
+};
+
+/** The server read its clock between asking and hearing. An offset that fits is left as it is. */
+async function learnClock(store: RecordStore, page: PullPage, askedAt: number): Promise<boolean> {
+  const heardAt = deviceTime(store);
+  // The app was suspended, or its clock was set, while it waited.
+  if (heardAt < askedAt || heardAt - askedAt > MAX_ROUND_TRIP_MS) return false;
+  const serverTime = Date.parse(page.serverTime);
+  const { offset } = store.clock();
+  const clockOffset = Math.min(Math.max(offset, serverTime - heardAt), serverTime - askedAt);
+  if (clockOffset !== offset)
+    await store.changePosition((position) => ({ ...position, clockOffset }));
+  return true;
+}
+
+/** The cursor is stored last, so after a crash the page is simply taken again. */
+async function storePage(
+  store: RecordStore,
+  page: PullPage,
+  cursor: string | undefined,
+): Promise<void> {
   if (page.reset)
     await store.changeEntries(
       everyRecord(store).map((write) => changeOf(write, forgottenByServer)),
     );
   await store.changeEntries(
-    page.items.map((change) => ({
-      kind: change.kind,
-      id: change.record.id,
-      change: (entry) => received(entry, change),
-    })),
+    page.items
+      // A newer server may have kinds that this release doesn't.
+      .filter(({ kind }) => KINDS.includes(kind))
+      .map(({ kind, record }) => ({
+        kind,
+        id: record.id,
+        change: (entry) => received(entry, record),
+      })),
   );
-  await store.changePosition((position) => ({
-    clockOffset,
-    cursor: position.cursor === cursor ? page.nextCursor : position.cursor,
-  }));
-  return page;
+  if (page.nextCursor === cursor) return;
+  // Another tab may be further on, or a value that was set aside may have asked for everything again.
+  await store.changePosition((position) =>
+    position.cursor === cursor ? { ...position, cursor: page.nextCursor } : position,
+  );
 }
 
 /** Parents go first, and whatever frees a slot of a limit goes before what takes one. */
@@ -97,6 +119,8 @@ async function pushUnsent(store: RecordStore, api: SyncApi): Promise<boolean> {
 
   const batches = inBatches(
     waiting()
+      // What was written just now waits for the next round.
+      .filter(({ unsent }) => !unsent.unchecked)
       .sort(inSendingOrder)
       .map(({ kind, record }) => ({ kind, record })),
   );
@@ -116,7 +140,15 @@ export async function syncOnce(store: RecordStore, api: SyncApi): Promise<void> 
   await store.loadHistory();
   let more = true;
   while (more) {
-    const { hasMore } = await pullPage(store, api);
-    more = (await pushUnsent(store, api)) || hasMore;
+    const { cursor } = await store.readPosition();
+    const askedAt = deviceTime(store);
+    const page = await api.pull(cursor);
+    const clockIsKnown = await learnClock(store, page, askedAt);
+    await storePage(store, page, cursor);
+    more =
+      !clockIsKnown ||
+      (await pushUnsent(store, api)) ||
+      page.hasMore ||
+      (await store.readPosition()).cursor !== page.nextCursor;
   }
 }
