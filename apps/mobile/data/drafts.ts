@@ -8,6 +8,8 @@ export interface Drafts {
   state: StoreApi<DraftsByDate>;
   /** Shows at once, and resolves when it is on disk. Undefined removes the draft. */
   put(date: LocalDate, draft: Draft | undefined): Promise<void>;
+  /** Resolves when every draft is on disk. */
+  flush(): Promise<void>;
   /** Takes in what is on disk, such as another tab's drafts. */
   reload(): Promise<void>;
 }
@@ -45,6 +47,7 @@ export function createDrafts(disk: Disk, inTurn: Queue): Drafts {
       state.setState((drafts) => withChanges(drafts, unwritten), true);
       return inTurn(flush);
     },
+    flush: () => inTurn(flush),
     reload: () =>
       inTurn(async () => state.setState(withChanges(await disk.readDrafts(), unwritten), true)),
   };
