@@ -1,7 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { EmptyState } from '@/components/EmptyState';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { GestureRoot } from '@/components/GestureRoot';
 import { Overlays } from '@/components/Overlays';
@@ -9,21 +11,34 @@ import { colors } from '@/constants/tokens';
 import { useSession } from '@/data/session';
 import { MemberApp } from './MemberApp';
 import { Shell } from './Shell';
-import { startUp } from './start-up';
+import { openSession, startUp } from './start-up';
 
 const started = startUp();
 
 function Root(): ReactElement | null {
-  const [outcome, setOutcome] = useState<{ failure?: unknown }>();
+  const { t } = useTranslation(['sync', 'common']);
+  const [attempt, setAttempt] = useState(started);
+  const [outcome, setOutcome] = useState<'opened' | 'failed'>();
   const store = useSession((session) => session.store);
   useEffect(() => {
-    started.then(
-      () => setOutcome({}),
-      (failure: unknown) => setOutcome({ failure }),
+    attempt.then(
+      () => setOutcome('opened'),
+      (error: unknown) => {
+        console.warn('The stored data did not open', error);
+        setOutcome('failed');
+      },
     );
-  }, []);
+  }, [attempt]);
   if (!outcome) return null;
-  if (outcome.failure) throw outcome.failure;
+  if (outcome === 'failed')
+    return (
+      <EmptyState
+        icon="hard-drive"
+        title={t('notOpened')}
+        message={t('notOpenedMessage')}
+        action={{ label: t('common:tryAgain'), onPress: () => setAttempt(openSession()) }}
+      />
+    );
   return store ? <MemberApp key={store.userId} store={store} /> : <Shell stage="signedOut" />;
 }
 

@@ -1,18 +1,34 @@
+import { t } from 'i18next';
 import { followReducedMotion } from '@/components/motion';
+import { toast } from '@/components/Toast';
 import { connectApi } from '@/data/api';
 import { restoreSession } from '@/data/session';
+import { SET_ASIDE } from '@/data/stored-value';
 import { followClock } from '@/data/today';
 import { followConnectivity } from '@/device/connectivity';
 import { loadFonts } from '@/device/fonts';
+import { followReleases } from '@/device/release';
+import { storage } from '@/device/storage';
 import { startTranslations } from '@/locales';
+
+const UNREADABLE_SESSION = `session${SET_ASIDE}`;
+
+/** Opens what the device holds. It can be tried again if the disk fails. */
+export async function openSession(): Promise<void> {
+  await restoreSession();
+  if ((await storage.get(UNREADABLE_SESSION)) === null) return;
+  toast(t('sync:unreadable.session'));
+  await storage.remove([UNREADABLE_SESSION]);
+}
 
 /** Connects the app to the device, and resolves when the first screen can be drawn. */
 export async function startUp(): Promise<void> {
-  const session = restoreSession();
+  const session = openSession();
   startTranslations();
   connectApi();
   followClock();
   followConnectivity();
   followReducedMotion();
+  followReleases();
   await Promise.all([session, loadFonts()]);
 }

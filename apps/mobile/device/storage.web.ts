@@ -1,21 +1,38 @@
-import { createStore, delMany, get, keys, update } from 'idb-keyval';
+import { createStore, delMany, get, keys, set, update, type UseStore } from 'idb-keyval';
 import type { Storage } from '@/data/storage';
 
 // IndexedDB, because AsyncStorage on the web is localStorage, which ends at 5 MB.
 const database = createStore('habit-dashboard', 'values');
 const otherTabs = new BroadcastChannel('habit-dashboard');
 
+/** Left to itself, a browser reports a write as done before it has reached the disk. */
+const durably: UseStore = (mode, work) =>
+  database('readonly', ({ name, transaction }) =>
+    work(transaction.db.transaction(name, mode, { durability: 'strict' }).objectStore(name)),
+  );
+
 // Browsers offer this only on secure pages. Without it they may evict the data under pressure.
 void navigator.storage?.persist();
 
+/** Chromium keeps a large value in a file of its own. If that is gone, the value counts as damaged. */
+async function blankIfLost(key: string, error: unknown): Promise<string> {
+  if (!(error instanceof DOMException && error.name === 'NotReadableError')) throw error;
+  await set(key, '', durably);
+  return '';
+}
+
 export const storage: Storage = {
-  get: async (key) => (await get<string>(key, database)) ?? null,
+  get: (key) =>
+    get<string>(key, database).then(
+      (text) => text ?? null,
+      (error: unknown) => blankIfLost(key, error),
+    ),
   async update(key, change) {
-    await update<string>(key, (stored) => change(stored ?? null), database);
+    await update<string>(key, (stored) => change(stored ?? null), durably);
     otherTabs.postMessage(key);
   },
   async remove(removed) {
-    await delMany(removed, database);
+    await delMany(removed, durably);
     for (const key of removed) otherTabs.postMessage(key);
   },
   keys: () => keys<string>(database),

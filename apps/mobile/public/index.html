@@ -8,7 +8,9 @@
     />
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#0b0b0c" />
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -1,11 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const AFTER_WRITE_MS = 400;
+const SLOW_MS = 1500;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 5 * 60_000;
 
 export interface SyncStatus {
   running: boolean;
+  /** The pass has run for long enough to be worth a spinner. */
+  slow: boolean;
   /** Why the last pass failed; null once one has succeeded. */
   failure: unknown;
 }
@@ -21,7 +24,7 @@ export interface SyncScheduler {
 
 /** Runs one pass at a time, and retries a failed one with growing, jittered pauses. */
 export function createSyncScheduler(pass: (signal: AbortSignal) => Promise<void>): SyncScheduler {
-  const status = createStore<SyncStatus>(() => ({ running: false, failure: null }));
+  const status = createStore<SyncStatus>(() => ({ running: false, slow: false, failure: null }));
   const stopped = new AbortController();
   let latest = Promise.resolve(true);
   let waiting = false;
@@ -38,17 +41,20 @@ export function createSyncScheduler(pass: (signal: AbortSignal) => Promise<void>
     if (stopped.signal.aborted) return false;
     clearTimeout(timer);
     status.setState({ running: true });
+    const slowTimer = setTimeout(() => status.setState({ slow: true }), SLOW_MS);
     try {
       await pass(stopped.signal);
       failures = 0;
-      status.setState({ running: false, failure: null });
+      status.setState({ running: false, slow: false, failure: null });
       return true;
     } catch (failure) {
       syncIn(
         Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2),
       );
-      status.setState({ running: false, failure });
+      status.setState({ running: false, slow: false, failure });
       return false;
+    } finally {
+      clearTimeout(slowTimer);
     }
   }
 

@@ -3,6 +3,7 @@ import type { PullPage, PushResult } from '@habit/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { updateUser } from '../session';
 import type { RecordStore } from '../store/record-store';
+import { unsentEntries } from '../store/selectors';
 import { createSyncScheduler, type SyncScheduler } from './scheduler';
 import { syncOnce, type SyncApi } from './sync-pass';
 
@@ -29,7 +30,10 @@ export function keepInSync(store: RecordStore, scheduler: SyncScheduler): () => 
   const stops = [
     store.onWrite(scheduler.syncSoon),
     onlineManager.subscribe(syncIf),
-    focusManager.subscribe(syncIf),
+    // A phone that is put away may be suspended before the pause after a write is over.
+    focusManager.subscribe((focused) =>
+      syncIf(focused || unsentEntries(store.state.getState()).length > 0),
+    ),
     scheduler.stop,
   ];
   scheduler.syncSoon();
