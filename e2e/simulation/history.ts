@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, type PullPage } from '@habit/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type PullPage } from '@habit/core';
 import type { TestServer } from '@habit/server/testing/test-server';
 import { isDeepStrictEqual } from 'node:util';
 import { openRecordStore, type RecordStore } from '../../apps/mobile/data/store/record-store';
@@ -173,7 +173,10 @@ function syncOver(store: RecordStore, post: Post): Promise<void> {
 /** Returns the promises that were broken. The server's clock is the history's while it runs. */
 export async function runHistory(server: TestServer, seed: number): Promise<string[]> {
   const member = await server.addMember();
-  const history = new History(server, member.id, connect(server, member), new Random(seed));
+  // Issued late enough to outlast the history.
+  server.context.now = () => START + 365 * DAY_MS;
+  const post = connect(server.address, await member.accessToken());
+  const history = new History(server, member.id, post, new Random(seed));
   server.context.now = () => history.now;
   return history.run();
 }

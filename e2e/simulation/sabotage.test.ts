@@ -46,8 +46,8 @@ test.each(Object.entries(SABOTAGE))(
   async (_, sabotage) => {
     sabotage();
     let faults = [];
-    for (let seed = 1; seed <= MAX_HISTORIES && faults.length === 0; seed++)
-      faults = await run(seed);
+    for (let seed = 1; seed <= MAX_HISTORIES && faults.length === 0; seed += 4)
+      faults = await run(seed, seed + 3);
     expect(faults).not.toEqual([]);
   },
   600_000,

@@ -11,7 +11,7 @@ const end = FIRST_SEED + HISTORIES;
 for (let first = FIRST_SEED; first < end; first += PER_TEST) {
   const last = Math.min(first + PER_TEST, end) - 1;
   test(`histories ${first} to ${last}: devices end equal to the server and nothing saved is lost`, async () => {
-    for (let seed = first; seed <= last; seed++)
-      expect(await run(seed), `seed ${seed}`).toEqual([]);
+    const faults = await run(first, last);
+    expect(faults, faults.join('\n')).toEqual([]);
   }, 600_000);
 }

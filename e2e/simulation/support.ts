@@ -3,19 +3,20 @@ import { startTestServer, type TestServer } from '@habit/server/testing/test-ser
 import { afterAll, beforeAll, beforeEach, vi } from 'vitest';
 import { Killed } from './disk';
 import { runHistory } from './history';
+import { nextId } from './next-id';
 
-const ids = vi.hoisted(() => ({ last: 0 }));
-// The phone's source of random ids is native, and a history must repeat from its seed.
-vi.mock('@/data/new-id', () => ({ newId: () => `version-${++ids.last}` }));
+/** Histories run side by side, each with a server to itself for the sake of the clock. */
+const SERVERS = 4;
 
-/** Starts a server on PostgreSQL for this file. Returns the way to run one history against it. */
-export function setUpSimulation(): (seed: number) => Promise<string[]> {
-  let server: TestServer;
+vi.mock('@/data/new-id', () => ({ newId: () => nextId.value }));
+
+/** Starts servers on PostgreSQL for this file. Returns the way to run a range of seeds and get their faults. */
+export function setUpSimulation(): (first: number, last: number) => Promise<string[]> {
+  const servers: TestServer[] = [];
   beforeAll(async () => {
     vi.stubEnv('TZ', 'UTC');
-    server = await startTestServer({
-      DATABASE_URL: await createDatabase(process.env.TEST_POSTGRES_URL),
-    });
+    const DATABASE_URL = await createDatabase(process.env.TEST_POSTGRES_URL);
+    while (servers.length < SERVERS) servers.push(await startTestServer({ DATABASE_URL }));
   });
   beforeEach(() => {
     const { warn } = console;
@@ -23,10 +24,19 @@ export function setUpSimulation(): (seed: number) => Promise<string[]> {
     console.warn = (...parts) => parts.some((part) => part instanceof Killed) || warn(...parts);
     return () => (console.warn = warn);
   });
-  afterAll(() => server.stop());
-  return (seed) => {
-    ids.last = 0;
-    server.logLines.length = 0;
-    return runHistory(server, seed);
+  afterAll(() => Promise.all(servers.map((server) => server.stop())));
+
+  return async (first, last) => {
+    const faults: string[] = [];
+    let next = first;
+    await Promise.all(
+      servers.map(async (server) => {
+        while (next <= last) {
+          const seed = next++;
+          for (const fault of await runHistory(server, seed)) faults.push(`Seed ${seed}: ${fault}`);
+        }
+      }),
+    );
+    return faults;
   };
 }

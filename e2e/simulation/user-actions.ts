@@ -11,6 +11,7 @@ import type { RecordStore } from '../../apps/mobile/data/store/record-store';
 import { liveRecord, recordsById } from '../../apps/mobile/data/store/selectors';
 import { saveCheckIn } from '../../apps/mobile/features/check-in/save-check-in';
 import type { Attempt, Ledger } from './ledger';
+import { nextId } from './next-id';
 import type { Random } from './random';
 
 /** So few that devices keep meeting on the same records. */
@@ -91,6 +92,7 @@ async function checkIn({ store, random, ledger, now, deviceNow, serial }: Scene)
   const draft = { ...begun, scores, mood: 3, wins: [win] };
   await store.drafts.put(date, draft);
   if (random.chance(0.25)) return;
+  nextId.value = `version-${serial}`;
   await ledger.record(
     [
       {

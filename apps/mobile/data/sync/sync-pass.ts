@@ -1,8 +1,10 @@
 import {
+  keepIfUnseen,
   KINDS,
   MAX_PUSH_RECORDS,
   MINUTE_MS,
   takesASlot,
+  type CheckIn,
   type PullPage,
   type PushResult,
   type Write,
@@ -40,6 +42,20 @@ function everyRecord(store: RecordStore): Write[] {
   );
 }
 
+/** In the order of kinds, so that a replaced check-in is stored before the one that replaces it. */
+function arrivals(writes: Write[]): EntryChange[] {
+  return KINDS.flatMap((kind) => writes.filter((write) => write.kind === kind)).map(
+    ({ kind, record }) => ({ kind, id: record.id, change: (entry) => received(entry, record) }),
+  );
+}
+
+/** The server keeps a check-in that lost. So does its device, at once, in case the server is restored. */
+function keptOf({ kind, record }: Write, result: PushResult): Write[] {
+  if (kind !== 'checkIns' || 'refusal' in result) return [];
+  const kept = keepIfUnseen(record as CheckIn, result.record as CheckIn);
+  return kept ? [{ kind: 'replacedCheckIns', record: kept }] : [];
+}
+
 const deviceTime = (store: RecordStore): number => {
   const { now, offset } = store.clock();
   return now - offset;
@@ -68,16 +84,7 @@ async function storePage(
     await store.changeEntries(
       everyRecord(store).map((write) => changeOf(write, forgottenByServer)),
     );
-  await store.changeEntries(
-    page.items
-      // A newer server may have kinds that this release doesn't.
-      .filter(({ kind }) => KINDS.includes(kind))
-      .map(({ kind, record }) => ({
-        kind,
-        id: record.id,
-        change: (entry) => received(entry, record),
-      })),
-  );
+  await store.changeEntries(arrivals(page.items));
   if (page.nextCursor === cursor) return;
   // Another tab may be further on, or a value that was set aside may have asked for everything again.
   await store.changePosition((position) =>
@@ -126,11 +133,12 @@ async function pushUnsent(store: RecordStore, api: SyncApi): Promise<boolean> {
   );
   for (const batch of batches) {
     const results = await api.push(batch);
-    await store.changeEntries(
-      batch.map((write, index) =>
+    await store.changeEntries([
+      ...arrivals(batch.flatMap((write, index) => keptOf(write, results[index]!))),
+      ...batch.map((write, index) =>
         changeOf(write, (entry) => answered(entry, write.record, results[index]!)),
       ),
-    );
+    ]);
   }
   return batches.length > 0;
 }
