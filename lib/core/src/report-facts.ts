@@ -10,14 +10,23 @@ import {
   type ReportFigures,
   type ReportPeriod,
 } from './report';
-import { clearContrast, triggerPatterns, weakDayPattern, type Contrast } from './report-patterns';
+import {
+  clearContrast,
+  triggerPatterns,
+  weakDayPattern,
+  type Contrast,
+  type Pattern,
+} from './report-patterns';
 import { explainScore, meanScore, scoreChange, sum } from './score';
 import { countTriggers } from './trigger-counts';
 
 /** One area, rule or task is named only once it has been answered this often. */
 const MIN_ANSWERS = 4;
+/** A mild pattern needs this long to stand out. It also takes in the period before. */
+const LONG_RUN_DAYS = 91;
 
 export interface ReportSource {
+  /** Oldest first. */
   checkIns: Pick<CheckIn, 'date' | 'overallScore' | 'scores' | 'rules' | 'triggerIds'>[];
   completions: Pick<TaskCompletion, 'date' | 'taskId' | 'done'>[];
   /** By id, under their latest names, deleted ones included. */
@@ -52,13 +61,12 @@ export interface ReportFacts {
   rules: Keeping;
   tasks: Keeping;
   commonestTrigger: { name: string; days: number } | undefined;
-  /** What chance can't explain. The last two are judged on `patternDays` dates. */
+  /** What chance can't explain. */
   patterns: {
     change: Contrast | undefined;
-    weakDay: (Contrast & { weekday: number }) | undefined;
-    triggers: (Contrast & { name: string; response: string })[];
+    weakDay: (Pattern & { weekday: number }) | undefined;
+    triggers: (Pattern & { name: string; response: string })[];
   };
-  patternDays: number;
 }
 
 /** The dates of a period that have come. */
@@ -67,15 +75,9 @@ export function coveredSpan(period: ReportPeriod, today: LocalDate): Span {
   return { from: period.periodStart, to: today < last ? today : last };
 }
 
-function patternSpan({ from, to }: Span): Span {
-  return spanEnding(to, Math.max(daysBetween(from, to) + 1, MIN_WEEKDAY_DAYS));
-}
-
 /** Every date that the facts draw on. */
 export function sourceSpan(period: ReportPeriod, today: LocalDate): Span {
-  const { from, to } = patternSpan(coveredSpan(period, today));
-  const before = periodBefore(period).periodStart;
-  return { from: before < from ? before : from, to };
+  return spanEnding(coveredSpan(period, today).to, LONG_RUN_DAYS);
 }
 
 /** Whatever hasn't reached the server has no name, and is left out. */
@@ -134,13 +136,15 @@ export function reportFacts(
   const previous = during(coveredSpan(periodBefore(period), today));
   const comparable = previous.length >= MIN_REPORT_CHECK_INS;
   const average = averageOf(current)!;
-  const wider = patternSpan(span);
+  const days = daysBetween(span.from, span.to) + 1;
+  const recent = during(spanEnding(span.to, Math.max(days, MIN_WEEKDAY_DAYS)));
+  const longRun = during(sourceSpan(period, today));
   const counts = countTriggers(current);
   // Only a check-in records the tasks that were not done, so other days would flatter.
   const checkedIn = new Set(current.map(({ date }) => date));
   return {
     period: period.period,
-    days: daysBetween(span.from, span.to) + 1,
+    days,
     figures: {
       until: span.to,
       checkIns: current.length,
@@ -162,11 +166,14 @@ export function reportFacts(
     ).sort((a, b) => b.days - a.days)[0],
     patterns: {
       change: comparable ? clearContrast(current, previous) : undefined,
-      weakDay: weakDayPattern(during(wider)),
-      triggers: named(triggerPatterns(during(wider)), names.triggers)
-        .filter(({ id }) => counts.has(id))
+      weakDay: weakDayPattern(recent) ?? weakDayPattern(longRun),
+      triggers: named([...triggerPatterns(recent), ...triggerPatterns(longRun)], names.triggers)
+        .filter(
+          ({ id }, index, all) =>
+            counts.has(id) && all.findIndex((first) => first.id === id) === index,
+        )
+        .sort((a, b) => a.gap - b.gap)
         .map((pattern) => ({ ...pattern, response: responses.get(pattern.id) ?? '' })),
     },
-    patternDays: daysBetween(wider.from, wider.to) + 1,
   };
 }

@@ -1,12 +1,13 @@
 import { averageOf, weakestWeekday, type DayScore } from './analytics';
 import { chanceOfGap, chanceOfOrder } from './chance';
-import { weekdayOf, WEEKDAYS_IN_ORDER } from './dates';
+import { daysBetween, weekdayOf, WEEKDAYS_IN_ORDER } from './dates';
 import { scoreChange } from './score';
 import { countTriggers } from './trigger-counts';
 
 const MIN_GROUP_DAYS = 3;
 const MIN_GAP_POINTS = 5;
-const MAX_CHANCE_OF_GAP = 0.0005;
+/** Strict, as each report looks for three kinds of pattern, over two spans. */
+const MAX_CHANCE_OF_GAP = 0.0001;
 /** A few terrible days that happen to fall together fool the test on scores, but not the one on ranks. */
 const MAX_CHANCE_OF_ORDER = 0.02;
 
@@ -36,34 +37,41 @@ export function clearContrast(
   return clear ? { days: days.length, average, othersAverage, gap } : undefined;
 }
 
-function contrastOf<Day extends DayScore>(
+/** A contrast within a run of check-ins, which spans `over` dates. */
+export interface Pattern extends Contrast {
+  over: number;
+}
+
+/** Takes the check-ins oldest first. */
+function patternOf<Day extends DayScore>(
   checkIns: readonly Day[],
   belongs: (day: Day) => boolean,
   tries: number,
-): Contrast | undefined {
+): Pattern | undefined {
   const others = checkIns.filter((day) => !belongs(day));
-  return clearContrast(checkIns.filter(belongs), others, tries);
+  const contrast = clearContrast(checkIns.filter(belongs), others, tries);
+  return (
+    contrast && { ...contrast, over: daysBetween(checkIns[0]!.date, checkIns.at(-1)!.date) + 1 }
+  );
 }
 
 export function weakDayPattern(
   checkIns: readonly DayScore[],
-): (Contrast & { weekday: number }) | undefined {
+): (Pattern & { weekday: number }) | undefined {
   const weekday = weakestWeekday(checkIns)?.weekday;
   if (weekday === undefined) return undefined;
   const onThatDay = ({ date }: DayScore): boolean => weekdayOf(date) === weekday;
-  const contrast = contrastOf(checkIns, onThatDay, WEEKDAYS_IN_ORDER.length);
-  return contrast && { ...contrast, weekday };
+  const pattern = patternOf(checkIns, onThatDay, WEEKDAYS_IN_ORDER.length);
+  return pattern && { ...pattern, weekday };
 }
 
-/** The triggers whose days clearly differed, the most harmful first. */
+/** The triggers whose days clearly differed. */
 export function triggerPatterns(
   checkIns: readonly (DayScore & { triggerIds: string[] })[],
-): (Contrast & { id: string })[] {
+): (Pattern & { id: string })[] {
   const frequent = [...countTriggers(checkIns)].filter(([, days]) => days >= MIN_GROUP_DAYS);
-  return frequent
-    .flatMap(([id]) => {
-      const contrast = contrastOf(checkIns, (day) => day.triggerIds.includes(id), frequent.length);
-      return contrast ? [{ ...contrast, id }] : [];
-    })
-    .sort((a, b) => a.gap - b.gap);
+  return frequent.flatMap(([id]) => {
+    const pattern = patternOf(checkIns, (day) => day.triggerIds.includes(id), frequent.length);
+    return pattern ? [{ ...pattern, id }] : [];
+  });
 }

@@ -45,10 +45,10 @@ function changeFinding({ period, patterns: { change } }: ReportFacts): Finding {
     : { weakSpot: `A clear drop: ${detail}` };
 }
 
-function triggerFindings({ patterns, patternDays }: ReportFacts): Finding[] {
+function triggerFindings({ patterns }: ReportFacts): Finding[] {
   return patterns.triggers.slice(0, MAX_NAMED).map((trigger) => {
-    const { name, days, gap, response } = trigger;
-    const claim = `Over ${patternDays} days, the ${days} with “${name}” averaged ${against(trigger)} without it.`;
+    const { name, over, days, gap, response } = trigger;
+    const claim = `Over ${over} days, the ${days} with “${name}” averaged ${against(trigger)} without it.`;
     if (gap > 0) return { strength: claim };
     const step = response ? `Your prepared response: ${response}` : 'Prepare a response to it.';
     return {
@@ -58,11 +58,11 @@ function triggerFindings({ patterns, patternDays }: ReportFacts): Finding[] {
   });
 }
 
-function weakDayFinding({ patterns: { weakDay }, patternDays }: ReportFacts): Finding {
+function weakDayFinding({ patterns: { weakDay } }: ReportFacts): Finding {
   if (!weakDay) return {};
   const day = WEEKDAYS[weakDay.weekday];
   return {
-    weakSpot: `${day} is your weakest day: over ${patternDays} days it averaged ${against(weakDay)} for the others.`,
+    weakSpot: `${day} is your weakest day: over ${weakDay.over} days it averaged ${against(weakDay)} for the others.`,
     focus: `Plan next ${day} the evening before; it runs ${points(weakDay.gap)} points below your other days.`,
   };
 }

@@ -19,11 +19,11 @@ const names = {
 const responses = new Map([['Scrolling', 'Charge it in the kitchen.']]);
 const seeds = (count) => Array.from({ length: count }, (_, index) => index + 1);
 
-/** Two months of noise around one level; `shift` plants a pattern, in slider steps. */
+/** Three months of noise around one level; `shift` plants a pattern, in slider steps. */
 function history(seed, { shift = () => 0, noise = 5, badDays = 0 } = {}) {
   let state = (seed * 2_654_435_761) % 2_147_483_647;
   const random = () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
-  const checkIns = lastDates('2027-01-31', 62).map((date) => {
+  const checkIns = lastDates('2027-01-31', 92).map((date) => {
     const triggerIds = [...names.triggers.keys()].filter(() => random() < 0.3);
     const level = random() < badDays ? 2 : 6.5;
     const scores = [...names.areas.keys()].map((areaId) => {
@@ -84,6 +84,11 @@ describe.each([WEEK, MONTH])('in a $period', (period) => {
       'harmful trigger',
       ({ triggerIds }) => (triggerIds.includes('Stress') ? -3 : 0),
       ({ triggers }) => triggers[0]?.name === 'Stress' && triggers[0].gap < 0,
+    ],
+    [
+      'mild trigger',
+      ({ triggerIds }) => (triggerIds.includes('Travel') ? -1.25 : 0),
+      ({ triggers }) => triggers[0]?.name === 'Travel',
     ],
     ['drop', ({ date }) => (date >= period.periodStart ? -3 : 0), ({ change }) => change?.gap < 0],
   ])('a planted %s is found in most histories', (_, shift, isFound) => {

@@ -4,9 +4,11 @@ import type { PlanId } from '@habit/core/plans';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
+import { useEffect } from 'react';
 import { describeError } from '@/components/describe-error';
 import { toast } from '@/components/Toast';
 import { isUnreachable } from '@/data/api-errors';
+import { useMemberData } from '@/data/member-context';
 import { updateUser } from '@/data/session';
 import { billing } from '@/device/Billing';
 import { haptics } from '@/device/haptics';
@@ -29,10 +31,15 @@ async function fulfil(order: Order): Promise<User | null> {
 
 export function usePurchase(): Purchase {
   const navigation = useNavigation();
+  const { sync } = useMemberData();
+  // After a 403 this device may still believe in Pro; a sync brings the server's word.
+  useEffect(() => void sync.syncNow(), [sync]);
   const { mutate, isPending, variables, error, data } = useMutation({
     mutationFn: fulfil,
     onSuccess: (user) => user && updateUser(user),
     onError: haptics.error,
+    // A sync that began before the purchase may answer after it, with the member as they were.
+    onSettled: sync.syncSoon,
   });
   function leaveIfPro(user: User | null): void {
     if (!user?.isPro) return;

@@ -11,8 +11,8 @@ import { colors } from '@/constants/tokens';
 import { changeText, scoreText } from '@/locales/format';
 
 const LISTS = [
-  { part: 'strengths', icon: 'trending-up', color: colors.green },
-  { part: 'weakSpots', icon: 'trending-down', color: colors.orange },
+  { part: 'strengths', icon: 'check-circle', color: colors.green },
+  { part: 'weakSpots', icon: 'alert-circle', color: colors.orange },
   { part: 'focus', icon: 'target', color: colors.blue },
 ] as const satisfies { part: keyof Report; icon: IconName; color: string }[];
 

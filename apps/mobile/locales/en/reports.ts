@@ -14,7 +14,7 @@ export const reports = {
   needs: 'A report needs {{min}} check-ins in its period.',
   yours: 'Your reports',
   empty: 'No reports yet',
-  emptyMessage: 'Check in on {{min}} days of a week or month to get one.',
+  emptyMessage: 'Check in on {{min}} days of a week or a month, and its report can be written.',
   more: 'Show older',
   offlineMessage: 'Reports are made on the server. Connect to generate or refresh one.',
   loadFailed: "Reports couldn't be loaded",
