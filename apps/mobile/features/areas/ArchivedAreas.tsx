@@ -4,12 +4,12 @@ import { RESTORED } from '@habit/core/area-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '@/components/IconButton';
+import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { toastError } from '@/components/Toast';
-import { colors, space } from '@/constants/tokens';
+import { space } from '@/constants/tokens';
 import { useActiveAreas, useRecords, useRecordStore } from '@/data/records';
 import { useLimit } from '@/features/pro/use-limit';
 
@@ -52,10 +52,11 @@ export function ArchivedAreas({
                 : t('numbers', { target: area.target, weight: area.weight })
             }
             actions={
-              <IconButton
-                icon="rotate-ccw"
-                color={colors.accentText}
-                label={t('common:restoreNamed', { name: area.name })}
+              <Button
+                compact
+                variant="link"
+                label={t('common:restore')}
+                aria-label={t('common:restoreNamed', { name: area.name })}
                 onPress={() => ifRoom(() => restore(area))}
               />
             }

@@ -49,7 +49,7 @@ export function AreaRow({ area, share, readOnly, drag, onPress }: AreaRowProps):
           </View>
           {summary && (
             <View style={styles.week}>
-              <WeekBars days={days} height={26} barWidth={4} />
+              <WeekBars days={days} target={area.target} height={26} barWidth={4} />
             </View>
           )}
           <Text variant="row" style={styles.share}>

@@ -78,7 +78,7 @@ export function AreaSheet({ item: area, open, restoring, onClose }: AreaSheetPro
       />
       {area && !restoring && (
         <>
-          <AreaWeek areaId={area.id} />
+          <AreaWeek area={area} />
           <Stack>
             <AreaTasks areaId={area.id} />
             <AreaPosition areaId={area.id} />

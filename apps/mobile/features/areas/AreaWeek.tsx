@@ -1,3 +1,4 @@
+import type { Area } from '@habit/core';
 import type { AreaDay } from '@habit/core/area-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,10 +31,10 @@ function Labels({ labels, color }: { labels: string[]; color?: string }): ReactE
   );
 }
 
-export function AreaWeek({ areaId }: { areaId: string }): ReactElement {
+export function AreaWeek({ area }: { area: Area }): ReactElement {
   const { t } = useTranslation('areas');
   const today = useToday();
-  const { days, summary } = useAreaWeek(areaId);
+  const { days, summary } = useAreaWeek(area.id);
 
   function spoken({ date, scored }: AreaDay): string {
     const day = dayText(date, today);
@@ -47,7 +48,7 @@ export function AreaWeek({ areaId }: { areaId: string }): ReactElement {
       {summary && (
         <Card accessible role="img" aria-label={days.map(spoken).join('. ')} style={styles.card}>
           <Labels labels={days.map(({ scored }) => String(scored?.score ?? '–'))} />
-          <WeekBars days={days} height={56} barWidth="62%" />
+          <WeekBars days={days} target={area.target} height={56} barWidth="62%" />
           <Labels
             labels={days.map(({ date }) => dateText(date, 'weekday'))}
             color={colors.textSoft}

@@ -7,12 +7,14 @@ const MAX_SCORE = 10;
 
 interface WeekBarsProps {
   days: AreaDay[];
+  /** Carries the line across days without a score. */
+  target: number;
   height: number;
   barWidth: number | `${number}%`;
 }
 
 /** A bar for each day, crossed by a line at that day's target. Words for it belong beside it. */
-export function WeekBars({ days, height, barWidth }: WeekBarsProps): ReactElement {
+export function WeekBars({ days, target, height, barWidth }: WeekBarsProps): ReactElement {
   const level = (score: number): number => Math.max(2, (score / MAX_SCORE) * height);
   return (
     <View style={[styles.bars, { height }]}>
@@ -26,7 +28,7 @@ export function WeekBars({ days, height, barWidth }: WeekBarsProps): ReactElemen
               backgroundColor: !scored ? colors.border : reached ? colors.green : colors.orange,
             }}
           />
-          {scored && <View style={[styles.target, { bottom: level(scored.target) - 1 }]} />}
+          <View style={[styles.target, { bottom: level(scored?.target ?? target) - 1 }]} />
         </View>
       ))}
     </View>
@@ -36,5 +38,5 @@ export function WeekBars({ days, height, barWidth }: WeekBarsProps): ReactElemen
 const styles = StyleSheet.create({
   bars: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  target: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.text },
+  target: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.textMuted },
 });

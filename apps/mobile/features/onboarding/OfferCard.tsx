@@ -10,7 +10,7 @@ import { FieldError } from '@/components/FieldError';
 import { IconButton } from '@/components/IconButton';
 import { Stack } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
-import { radius, space } from '@/constants/tokens';
+import { colors, radius, space } from '@/constants/tokens';
 import { AreaNumbers } from '@/features/areas/AreaNumbers';
 import { shareText } from '@/features/areas/share-text';
 
@@ -71,6 +71,6 @@ export function OfferCard({
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, borderRadius: radius.row },
   // Tucks the row's own border out of sight, so that it reads as the top of the card.
-  heading: { margin: -1, marginBottom: 0 },
-  numbers: { marginTop: -1, padding: space.sm },
+  heading: { margin: -1 },
+  numbers: { marginTop: -space.sm, padding: space.sm, paddingTop: 6, backgroundColor: colors.card },
 });

@@ -21,7 +21,9 @@ function DueTags({ doneToday, nextDue, task }: TaskStatus): ReactElement {
   return (
     <>
       {doneToday && <Tag tone="green" label={t('doneToday')} />}
-      {nextDue && !goesWithoutSaying && <Tag tone="blue" label={comingDayText(nextDue, today)} />}
+      {nextDue && !goesWithoutSaying && (
+        <Tag tone="blue" label={t('next', { day: comingDayText(nextDue, today) })} />
+      )}
       {!task.active && <Tag label={t('groups.paused')} />}
     </>
   );

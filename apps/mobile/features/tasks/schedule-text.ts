@@ -6,7 +6,6 @@ import { dateText, dayText } from '@/locales/format';
 const A_SUNDAY = '2023-01-01';
 const WORKDAYS = '1,2,3,4,5';
 const SHORTEST_MONTH = 28;
-const LONGEST_MONTH = 31;
 
 export function weekdayText(weekday: number, length: 'short' | 'long'): string {
   const date = addDays(A_SUNDAY, weekday);
@@ -26,7 +25,6 @@ function weeklyText(weekdays: number[]): string {
 }
 
 function monthlyText(day: number): string {
-  if (day === LONGEST_MONTH) return t('tasks:schedule.monthlyLast');
   return t(`tasks:schedule.${day > SHORTEST_MONTH ? 'monthlyOrLast' : 'monthly'}`, { day });
 }
 

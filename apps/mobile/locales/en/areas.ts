@@ -8,8 +8,8 @@ export const areas = {
     wealth: 'Wealth',
   },
   onboarding: {
-    title: 'Choose your areas',
-    intro: 'Each day you score these from 0 to 10. You can change them at any time.',
+    title: 'Your life areas',
+    intro: 'Each day you score these from 0 to 10. Keep the ones that matter, and add your own.',
     add: 'Add your own area',
     edit: 'Edit {{name}}',
     start: 'Start tracking',
