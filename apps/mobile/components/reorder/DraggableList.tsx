@@ -9,6 +9,8 @@ import { listStyles } from './list-styles';
 
 /** Leaves a sideways swipe to the row. */
 const ACTIVATION_DISTANCE = 10;
+/** Under half a row: in a scrolled list the library takes one such step unasked as a row is lifted. */
+const AUTOSCROLL_STEP = 28;
 /** The list takes no touch until a dropped row has settled, which the default spring takes seconds to do. */
 const SETTLE = { mass: 0.4, stiffness: 600, damping: 31, energyThreshold: 1e-3 };
 
@@ -42,6 +44,7 @@ export default function DraggableList<Item extends { id: string }>({
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         activationDistance={ACTIVATION_DISTANCE}
+        autoscrollSpeed={AUTOSCROLL_STEP}
         animationConfig={SETTLE}
         onDragBegin={haptics.lift}
         onPlaceholderIndexChange={haptics.select}

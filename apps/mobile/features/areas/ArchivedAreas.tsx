@@ -46,11 +46,7 @@ export function ArchivedAreas({
             dimmed
             emoji={area.emoji}
             title={area.name}
-            subtitle={
-              area.archivedOverLimit
-                ? t('common:limits.archivedOverLimit')
-                : t('numbers', { target: area.target, weight: area.weight })
-            }
+            subtitle={area.archivedOverLimit ? t('common:limits.archivedOverLimit') : undefined}
             actions={
               <Button
                 compact

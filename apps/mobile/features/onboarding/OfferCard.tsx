@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, borderRadius: radius.row },
   // Tucks the row's own border out of sight, so that it reads as the top of the card.
   heading: { margin: -1 },
-  numbers: { marginTop: -space.sm, padding: space.sm, paddingTop: 6, backgroundColor: colors.card },
+  numbers: { marginTop: -space.sm, padding: space.sm, backgroundColor: colors.card },
 });

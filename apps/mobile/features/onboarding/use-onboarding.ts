@@ -6,7 +6,7 @@ import {
   type OnboardingChoices,
 } from '@habit/core/onboarding';
 import { useState } from 'react';
-import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useFormState, useWatch, type Control, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '@/components/describe-error';
 import { useSchemaForm } from '@/components/form';
@@ -57,6 +57,15 @@ export function useOnboarding(): Onboarding {
       .then(haptics.success, (error: unknown) => fail(describeError(error)));
   }
 
+  /** The field's own message may be scrolled out of sight, so it is said beside the button too. */
+  function refuse(errors: FieldErrors<{ offers: Offer[] }>): void {
+    const index = offers.findIndex((_, at) => errors.offers?.[at]);
+    const { name, weight } = errors.offers![index]!;
+    fail(
+      t('onboarding.problemIn', { name: offers[index]!.name, problem: (weight ?? name)!.message! }),
+    );
+  }
+
   return {
     control,
     offers,
@@ -71,8 +80,6 @@ export function useOnboarding(): Onboarding {
       form.setValue('offers', next);
       if (isSubmitted) void form.trigger();
     },
-    save: form.handleSubmit(write, (errors) =>
-      fail(t('onboarding.fixErrors', { name: offers.find((_, at) => errors.offers?.[at])!.name })),
-    ),
+    save: form.handleSubmit(write, refuse),
   };
 }

@@ -14,7 +14,7 @@ export const areas = {
     edit: 'Edit {{name}}',
     start: 'Start tracking',
     noneChosen: 'Switch on at least one area',
-    fixErrors: 'Check {{name}} to go on',
+    problemIn: '{{name}}: {{problem}}',
     full: 'Your plan has room for {{limit}} areas. Switch one off first.',
   },
   add: 'Add an area',
