@@ -6,7 +6,7 @@ const [SLEEP] = DEFAULT_AREAS;
 
 const rows = (page) => page.getByRole('button', { name: /of your score/ });
 const listed = (page) =>
-  rows(page).evaluateAll((all) => all.map((row) => row.ariaLabel.split(',')[0]));
+  rows(page).evaluateAll((all) => all.map((row) => row.innerText.split('\n')[1]));
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const stored = async (member) =>
   (await member.get('/areas')).body.items.sort((a, b) => a.order - b.order);
@@ -92,7 +92,7 @@ test('an area shows its week and tasks, and is edited, archived, restored and de
 }) => {
   const member = await openAreas(device, { days: 3 });
   const history = (await member.get('/checkins')).body.items;
-  await device.tap(/^Sleep,/);
+  await device.tap(/^Sleep Target/);
   await expect(
     page.getByRole('img', { name: /3 Jan: not scored.*Today: \d+, target 8/ }),
   ).toBeVisible();
@@ -106,7 +106,7 @@ test('an area shows its week and tasks, and is edited, archived, restored and de
   await device.tap('Archive');
   await expect(rows(page)).toHaveCount(5);
 
-  await device.tap(/^Wealth,/);
+  await device.tap(/^Wealth Target/);
   await field(page, 'Name').fill('nutrition');
   await device.tap('Save');
   await expect(device.text('You already have an area with this name')).toBeVisible();
@@ -117,9 +117,9 @@ test('an area shows its week and tasks, and is edited, archived, restored and de
   await expect(device.text('You already have an area with this name')).toBeVisible();
   await field(page, 'Name').fill('Rest');
   await device.tap('Restore');
-  await expect(device.button(/^Rest, Target 7 · Weight 2.5/)).toBeVisible();
+  await expect(device.button(/^Rest Target 7 · Weight 2.5/)).toBeVisible();
 
-  await device.swipe(device.button(/^Thinking,/), { x: -150 });
+  await device.swipe(device.button(/^Thinking Target/), { x: -150 });
   await expect(device.text('Delete').nth(3)).toBeInViewport({ ratio: 1 });
   await device.text('Delete').nth(3).tap();
   await expect(device.text(/^Your history stays as it is/)).toBeVisible();
@@ -141,7 +141,7 @@ test("dragging and the buttons reorder, without undoing another device's edit", 
   await member.put(`/areas/${SLEEP.id}`, { ...sleep, target: 3, updatedAt: server.stamp() });
   await dragByRows(device, 0, 2);
   await expect.poll(async () => (await listed(page)).indexOf('Sleep')).toBe(2);
-  await device.tap(/^Wealth,/);
+  await device.tap(/^Wealth Target/);
   await expect(device.button('Move down')).toBeDisabled();
   await device.tap('Move up');
   await expect(device.text('5 of 6')).toBeVisible();
@@ -158,7 +158,7 @@ test('the list works without dragging when the code for that does not load', asy
 }) => {
   await page.route('**/DraggableList-*', (route) => route.abort());
   await device.start({}, '/areas');
-  await device.tap(/^Sleep,/);
+  await device.tap(/^Sleep Target/);
   await device.tap('Move down');
   await device.tap('Cancel');
   await expect.poll(async () => (await listed(page)).indexOf('Sleep')).toBe(1);
@@ -173,7 +173,7 @@ test('after Pro lapses, areas beyond the limit can be moved and archived but not
   await member.change({ proExpiresAt: server.stamp(-1000) });
   await page.reload();
   await expect(device.text('Read-only')).toHaveCount(2);
-  await device.tap(/^Deep Work 12,/);
+  await device.tap(/^Deep Work 12 Target/);
   await expect(field(page, 'Name')).not.toBeEditable();
   await expect(device.button('Raise: Weight')).toBeDisabled();
   await expect(device.button('Save')).toBeDisabled();

@@ -7,9 +7,9 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/tokens';
 import { useActiveAreas } from '@/data/records';
-import { SignOutButton } from '@/features/account/SignOutButton';
 import { OfferList } from '@/features/onboarding/OfferList';
 import { useOnboarding } from '@/features/onboarding/use-onboarding';
+import { WayOut } from '@/features/onboarding/WayOut';
 import type { ScreenProps } from '../routes';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
@@ -38,7 +38,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         </Text>
       </Stack>
       <OfferList onboarding={onboarding} />
-      {!fromHome && <SignOutButton />}
+      {!fromHome && <WayOut />}
     </Screen>
   );
 }

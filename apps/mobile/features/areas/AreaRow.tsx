@@ -25,17 +25,9 @@ interface AreaRowProps {
 export function AreaRow({ area, share, readOnly, drag, onPress }: AreaRowProps): ReactElement {
   const { t } = useTranslation(['areas', 'common']);
   const { days, summary } = useAreaWeek(area.id);
-  const numbers = t('numbers', { target: area.target, weight: area.weight });
-  const lock = readOnly ? t('common:limits.readOnly') : undefined;
-  const spoken = [area.name, numbers, t('share', { share }), summary, lock].filter(Boolean);
   return (
     <Card style={styles.row}>
-      <Touchable
-        aria-label={spoken.join(', ')}
-        onPress={onPress}
-        style={styles.body}
-        pressedStyle={styles.pressed}
-      >
+      <Touchable onPress={onPress} style={styles.body} pressedStyle={styles.pressed}>
         <Emoji>{area.emoji}</Emoji>
         <Inline wrap style={styles.content}>
           <View style={styles.words}>
@@ -43,18 +35,20 @@ export function AreaRow({ area, share, readOnly, drag, onPress }: AreaRowProps):
               {area.name}
             </Text>
             <Text variant="caption" color={colors.textSoft}>
-              {numbers}
+              {t('numbers', { target: area.target, weight: area.weight })}
             </Text>
-            {lock && <Tag tone="orange" label={lock} />}
+            {readOnly && <Tag tone="orange" label={t('common:limits.readOnly')} />}
           </View>
           {summary && (
-            <View style={styles.week}>
+            <View role="img" aria-label={summary} style={styles.week}>
               <WeekBars days={days} target={area.target} height={26} barWidth={4} />
             </View>
           )}
-          <Text variant="row" style={styles.share}>
-            {share}
-          </Text>
+          <View role="img" aria-label={t('share', { share })}>
+            <Text variant="row" style={styles.share}>
+              {share}
+            </Text>
+          </View>
         </Inline>
       </Touchable>
       <DragHandle drag={drag} />

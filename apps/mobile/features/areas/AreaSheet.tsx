@@ -1,7 +1,7 @@
 import type { Area } from '@habit/core';
 import { areaForm, asTyped, changedFields, NEW_AREA, type AreaFields } from '@habit/core/area-form';
 import { orderAfter, RESTORED } from '@habit/core/area-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '@/components/form';
 import { FormSheet } from '@/components/FormSheet';
@@ -29,22 +29,19 @@ export function AreaSheet({ item: area, open, restoring, onClose }: AreaSheetPro
   const { t } = useTranslation(['areas', 'common']);
   const store = useRecordStore();
   const all = useRecords('areas');
-  const others = useActiveAreas().filter(({ id }) => id !== area?.id);
+  const [id] = useState(() => area?.id ?? newId());
+  const others = useActiveAreas().filter((other) => other.id !== id);
   const deleteArea = useDeleteRecord('areas', t('deleteMessage'));
   const { limit, readOnly } = useLimit('areas');
-  const locked = area !== undefined && readOnly.has(area.id);
+  const locked = readOnly.has(id);
   const staysArchived = area?.archived && !restoring;
   const form = useSchemaForm(areaForm(staysArchived ? [] : others), asTyped(area ?? NEW_AREA));
 
   async function save(values: AreaFields | undefined, more?: Partial<Area>): Promise<void> {
-    if (!area)
-      return store.write({
-        kind: 'areas',
-        id: newId(),
-        fields: { ...values, order: orderAfter(all) },
-      });
-    const fields = { ...(values && changedFields(area, values)), ...more };
-    if (Object.keys(fields).length > 0) await store.write({ kind: 'areas', id: area.id, fields });
+    const fields = area
+      ? { ...(values && changedFields(area, values)), ...more }
+      : { ...values, order: orderAfter(all) };
+    if (Object.keys(fields).length > 0) await store.write({ kind: 'areas', id, fields });
   }
 
   const archive = useSheetAction(
@@ -80,8 +77,8 @@ export function AreaSheet({ item: area, open, restoring, onClose }: AreaSheetPro
         <>
           <AreaWeek area={area} />
           <Stack>
-            <AreaTasks areaId={area.id} />
-            <AreaPosition areaId={area.id} />
+            <AreaTasks areaId={id} />
+            <AreaPosition areaId={id} />
           </Stack>
           <SheetActions
             other={
@@ -89,7 +86,7 @@ export function AreaSheet({ item: area, open, restoring, onClose }: AreaSheetPro
                 ? undefined
                 : { label: t('common:archive'), icon: 'archive', onPress: archive }
             }
-            onDelete={() => deleteArea(area.id, area.name)}
+            onDelete={() => deleteArea(id, area.name)}
             onClose={onClose}
           />
         </>

@@ -13,6 +13,7 @@ export const areas = {
     add: 'Add your own area',
     edit: 'Edit {{name}}',
     start: 'Start tracking',
+    signedInAs: 'Signed in as {{email}}',
     noneChosen: 'Switch on at least one area',
     problemIn: '{{name}}: {{problem}}',
     full: 'Your plan has room for {{limit}} areas. Switch one off first.',
