@@ -47,7 +47,7 @@ export const areas = {
   active: 'Active',
   archived: 'Archived',
   legend:
-    "The percentage is an area's share of your score. The bars are its last 7 days against its target.",
+    "The percentage is an area's share of your score. Once it is scored, bars show its last 7 days against its target.",
   archivedToast: 'Archived. Its history stays.',
   deleteMessage: 'Your history stays as it is: past check-ins keep their scores for this area.',
   week: {
