@@ -6,11 +6,15 @@ export function damageStored(page: Page, pattern: RegExp): Promise<void> {
     (pattern) =>
       new Promise<void>((resolve) => {
         indexedDB.open('habit-dashboard').onsuccess = ({ target }) => {
-          const transaction = (target as IDBOpenDBRequest).result.transaction('values', 'readwrite');
+          const transaction = (target as IDBOpenDBRequest).result.transaction(
+            'values',
+            'readwrite',
+          );
           const request = transaction.objectStore('values').openCursor();
           request.onsuccess = () => {
             const cursor = request.result;
-            if (cursor && pattern.test(String(cursor.key))) cursor.update(cursor.value.slice(0, -9));
+            if (cursor && pattern.test(String(cursor.key)))
+              cursor.update(cursor.value.slice(0, -9));
             cursor?.continue();
           };
           transaction.oncomplete = () => resolve();
