@@ -11,7 +11,7 @@ const NEXT_RELEASE = {
 
 /** The real server behind a proxy that can pass its web build off as a new release. */
 const test = base.extend({
-  proxy: async ({ server }, use) => {
+  site: async ({ server }, use) => {
     let changes = {};
     const proxy = createServer(async (incoming, outgoing) => {
       const { method, url } = incoming;
@@ -27,7 +27,7 @@ const test = base.extend({
     await use({ port: proxy.address().port, release: () => (changes = NEXT_RELEASE) });
     proxy.close().closeAllConnections();
   },
-  baseURL: ({ proxy }, use) => use(`http://127.0.0.1:${proxy.port}`),
+  baseURL: ({ site }, use) => use(`http://127.0.0.1:${site.port}`),
 });
 
 test.use({ serviceWorkers: 'allow' });
@@ -36,7 +36,7 @@ test('a new release is picked up without losing a draft or typed text', async ({
   context,
   device,
   page,
-  proxy,
+  site,
   server,
 }) => {
   await device.start();
@@ -50,7 +50,7 @@ test('a new release is picked up without losing a draft or typed text', async ({
   const win = page.getByRole('textbox', { name: 'Win 1' });
   await win.fill('Typed before the release');
 
-  proxy.release();
+  site.release();
   await device.comeToForeground();
   await device.tap('Back');
   await device.tap(/A new version is ready/);

@@ -132,6 +132,19 @@ test('a check-in that lost is still kept if the server is restored before the ne
   expect(await listed('/replaced-checkins')).toMatchObject([{ wins: ['Earlier'] }]);
 });
 
+test('a restore that nobody announced is noticed by a device that is ahead of the server', async () => {
+  const phone = await openDevice();
+  await phone.sync();
+  const [epoch] = (await phone.store.readPosition()).cursor.split(':');
+  const restore = await backUp(server, member.id);
+  await phone.name('After the backup');
+  await phone.sync();
+  await restore();
+  await member.change({ epoch });
+  await phone.sync();
+  expect(await listed('/triggers')).toMatchObject([{ name: 'After the backup' }]);
+});
+
 test('years of history come page by page, and go back in batches to a server that lost them', async () => {
   const restore = await backUp(server, member.id);
   const history = generateHistory({ until: TODAY, days: 1100, areas: 1, rules: 0, tasks: 1 });

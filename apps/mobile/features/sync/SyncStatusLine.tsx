@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { navigationRef } from '@/app/routes';
 import { closeDrawer } from '@/components/drawer-state';
 import { Icon } from '@/components/Icon';
-import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, space } from '@/constants/tokens';
@@ -24,10 +23,16 @@ export function SyncStatusLine(): ReactElement {
   return (
     <Touchable onPress={openSync} style={styles.line} pressedStyle={styles.pressed}>
       <Icon name={icon} size={16} color={color} />
-      <Text variant="control" color={colors.textSoft} style={styles.label}>
-        {t(`states.${state}`)}
-      </Text>
-      {refused > 0 && <Tag tone="orange" label={t('refused.tag', { count: refused })} />}
+      <View style={styles.label}>
+        <Text variant="control" color={colors.textSoft}>
+          {t(`states.${state}`)}
+        </Text>
+        {refused > 0 && (
+          <Text variant="small" color={colors.orange}>
+            {t('refused.count', { count: refused })}
+          </Text>
+        )}
+      </View>
       <Icon name="chevron-right" size={16} color={colors.textMuted} />
     </Touchable>
   );

@@ -21,7 +21,7 @@ export const sync = {
     title: 'Not accepted',
     notice_one: "{{count}} change wasn't accepted. It is still on this device.",
     notice_other: "{{count}} changes weren't accepted. They are still on this device.",
-    tag: '{{count}} to review',
+    count: '{{count}} to review',
     reasons: {
       invalid: "The server couldn't accept it: {{message}}",
       stamp_ahead: "It is timed in the future. This device's clock was wrong or has been changed.",
