@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Wash } from '@/components/Header';
 import { Icon } from '@/components/Icon';
@@ -12,11 +12,13 @@ import { Wordmark } from '@/components/Wordmark';
 import { colors, space } from '@/constants/tokens';
 
 const EMBLEM = { side: 104, filled: 78 };
+const LARGE_NAME_FROM = 360;
 
 /** The frame of the screens that lead into the app. */
 export function Doorway({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation('account');
   const { top, bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   return (
     <KeyboardSafe style={styles.screen}>
       <Wash />
@@ -30,7 +32,7 @@ export function Doorway({ children }: { children: ReactNode }): ReactElement {
             <Icon name="check" size={40} />
           </ScoreRing>
           <View role="heading" style={styles.name}>
-            <Wordmark large />
+            <Wordmark large={width >= LARGE_NAME_FROM} />
           </View>
           <Text color={colors.textSoft} center style={styles.tagline}>
             {t('tagline')}
@@ -65,7 +67,12 @@ const styles = StyleSheet.create({
   },
   brand: { alignItems: 'center' },
   // It takes the margins too, so that large text doesn't break a word.
-  name: { alignSelf: 'stretch', marginHorizontal: -space.xl, marginTop: space.lg },
+  name: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    marginHorizontal: -space.xl,
+    marginTop: space.lg,
+  },
   tagline: { maxWidth: 320 },
   step: { marginBottom: space.xs },
 });
