@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Wash } from '@/components/Header';
 import { Icon } from '@/components/Icon';
@@ -31,9 +31,9 @@ export function Doorway({ children }: { children: ReactNode }): ReactElement {
           <ScoreRing score={EMBLEM.filled} side={EMBLEM.side}>
             <Icon name="check" size={40} />
           </ScoreRing>
-          <View role="heading" style={styles.name}>
+          <Text role="heading" variant="figure" center style={styles.name}>
             <Wordmark large={width >= LARGE_NAME_FROM} />
-          </View>
+          </Text>
           <Text color={colors.textSoft} center style={styles.tagline}>
             {t('tagline')}
           </Text>
@@ -69,7 +69,6 @@ const styles = StyleSheet.create({
   // It takes the margins too, so that large text doesn't break a word.
   name: {
     alignSelf: 'stretch',
-    alignItems: 'center',
     marginHorizontal: -space.xl,
     marginTop: space.lg,
   },

@@ -33,7 +33,8 @@ export async function prepareMail(
   userId?: string,
 ): Promise<Mail> {
   await spendMail(context, request, email, userId);
-  const token = randomBytes(24).toString('base64url');
+  // Hex, because mail programs leave a final - or _ out of a link.
+  const token = randomBytes(16).toString('hex');
   const code = String(randomInt(10 ** MAIL_CODE_DIGITS)).padStart(MAIL_CODE_DIGITS, '0');
   await context.db.insert(mailTokens).values({
     tokenHash: hashOf(token),
