@@ -1,4 +1,4 @@
-import { build } from './lib/steps.js';
+import { run } from './lib/run.js';
 
 const { npm_execpath = '', npm_config_global, npm_config_install_links } = process.env;
 const fromGit = Boolean(process.env._PACOTE_NO_PREPARE_);
@@ -10,5 +10,5 @@ if (fromGit && npm_config_global === 'true' && npm_config_install_links !== 'tru
 }
 
 // npm runs this before it packs, or installs from git. pnpm runs it after every install, and that
-// includes the one which the build starts.
-if (!/pnpm[^/\\]*$/.test(npm_execpath)) build();
+// includes the one which the build starts. Standard output is left for the name of the tarball.
+if (!/pnpm[^/\\]*$/.test(npm_execpath)) run('node scripts/build.js 1>&2');
