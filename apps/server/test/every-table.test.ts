@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { serverForFile } from './support';
 
-const NOT_PERSONAL = ['deleted_accounts', 'secrets'];
+const NOT_PERSONAL = ['deleted_accounts', 'scheduled_periods', 'secrets'];
 const NOT_EXPORTED = ['mail_tokens', 'rate_limits', 'sessions'];
-const HIDDEN_COLUMN = /_hash$|^(epoch|revision|reported|user_id|author_id|reporter_id)$/;
+const HIDDEN_COLUMN =
+  /_hash$|^(epoch|revision|claim|recipient|reported|user_id|author_id|reporter_id)$/;
 
 const server = await serverForFile();
 const { query } = server.context.database;

@@ -8,10 +8,12 @@ import { GoalsScreen } from '@/app/screens/GoalsScreen';
 import { endSession } from '@/data/session';
 import { liveRecords } from '@/data/store/selectors';
 import { files } from '@/device/files';
-import { renderApp, renderWithStore } from '@/testing/render';
+import { renderWithStore } from '@/testing/render';
 import { imageFile, keepPicked } from './kept-images';
+import { useImageUploads } from './use-image-uploads';
 import { countWaitingImages, uploadWaitingImages } from './waiting-images';
 
+jest.mock('@/device/ReminderScheduler', () => ({}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -22,6 +24,11 @@ jest.mock('expo-image-picker', () => ({
 const pro = { user: { proExpiresAt: toStamp(Date.now() + DAY_MS) } };
 const press = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 const goalsIn = (store) => liveRecords(store.state.getState(), 'goals');
+
+function Uploads() {
+  useImageUploads();
+  return null;
+}
 
 function pickerFile() {
   const file = new File(Paths.cache, 'picked.jpg');
@@ -74,7 +81,7 @@ test.each([
   ['a sign-out removes', 'remove', false],
   ['an expired sign-in keeps', 'keep', true],
 ])('%s the image files; a shared export always goes', async (_, records, kept) => {
-  const { userId } = await renderApp(pro);
+  const { userId } = await renderWithStore(<Uploads />, pro);
   const path = await act(() => keepPicked(userId, pickerFile().uri, toStamp(Date.now())));
   await files.offer('check-ins.csv', 'text/csv', new ArrayBuffer(3));
   const shared = new File(shareAsync.mock.lastCall[0]);

@@ -3,7 +3,7 @@ import type { Query } from '@habit/db/database';
 /** Secrets and the server's own bookkeeping. */
 const WITHHELD_TABLES = ['sessions', 'mail_tokens', 'rate_limits'];
 /** The same, and `reported`, which tells what other members did. */
-const WITHHELD_COLUMNS = /_hash$|^(epoch|revision|reported)$/;
+const WITHHELD_COLUMNS = /_hash$|^(epoch|revision|claim|recipient|reported)$/;
 const OWNER_COLUMNS = ['user_id', 'author_id', 'reporter_id'];
 /** Any other column that names a second person is withheld. This one is the owner's own choice. */
 const CHOSEN_PEOPLE = ['blocked_id'];
