@@ -51,6 +51,7 @@ test('too few check-ins do not use up the period; a report does', async () => {
 
   const stranger = await memberWith({ until: '2027-02-04', days: 0 });
   expect((await stranger.get(`/reports/${report.id}`)).status).toBe(404);
+  expect((await member.get('/reports/mistyped')).status).toBe(404);
   server.setClock('2027-02-06T00:00:00Z');
   expect((await member.get(`/reports/${report.id}`)).status).toBe(403);
   await member.change({ proExpiresAt: '2027-02-07T00:00:00.000Z' });

@@ -1,6 +1,6 @@
 import { reportOperations } from '@habit/contract/operations/reports';
 import { parseInput } from '@habit/core';
-import { localDate } from '@habit/core/fields';
+import { id, localDate } from '@habit/core/fields';
 import { reportSchema } from '@habit/core/report';
 import { reports } from '@habit/db/schema/reports';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
@@ -50,11 +50,13 @@ export function reportRoutes(context: Context): Route[] {
 
     route(reportOperations.getReport, async ({ account, params }) => {
       requirePro(account);
+      const missing = notFound('There is no such report');
+      if (!parseInput(id, params.id).ok) throw missing;
       const [row] = await db
         .select()
         .from(reports)
         .where(and(eq(reports.userId, account.id), eq(reports.id, params.id)));
-      if (!row) throw notFound('There is no such report');
+      if (!row) throw missing;
       return reportSchema.parse(row);
     }),
 

@@ -1,4 +1,4 @@
-import { id, localDate } from '@habit/core/fields';
+import { localDate } from '@habit/core/fields';
 import { PERIODS, reportSchema } from '@habit/core/report';
 import * as z from 'zod';
 import { pageOf, pageQuery, type Operation } from '../operation';
@@ -30,7 +30,7 @@ export const reportOperations = {
     method: 'get',
     path: '/reports/{id}',
     summary: 'One report (Pro)',
-    params: z.object({ id }),
+    params: z.object({ id: z.string() }),
     response: reportSchema,
   },
   getModelConsent: {
