@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -12,6 +13,9 @@ import type { TabRoutes } from './routes';
 import { AnalyticsScreen } from './screens/AnalyticsScreen';
 import { CommunityScreen } from './screens/CommunityScreen';
 import { HomeScreen } from './screens/HomeScreen';
+
+// Off by default on the web, where a hidden tab would then still take the keyboard's focus.
+enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -1,8 +1,6 @@
-import { localDateOf, MINUTE_MS, type LocalDate } from '@habit/core';
+import { localDateOf, MINUTE_MS, SMALL_HOURS_END, type LocalDate } from '@habit/core';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-
-const SMALL_HOURS_END = 4;
 
 interface Day {
   today: LocalDate;

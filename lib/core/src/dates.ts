@@ -12,6 +12,9 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Until this hour, people still mean the evening before. */
+export const SMALL_HOURS_END = 4;
+
 export function toStamp(instant: number): Stamp {
   return new Date(instant).toISOString();
 }

@@ -1,9 +1,7 @@
-import { addDays, lastDates, type LocalDate } from './dates';
+import { addDays, lastDates, SMALL_HOURS_END, type LocalDate } from './dates';
 
 /** With today's and yesterday's, this stays under the 64 notifications that iOS keeps. */
 export const REMINDER_DAYS_AHEAD = 60;
-/** A reminder before this time is about the evening before, as the check-in then is. */
-const SMALL_HOURS_END = '04:00';
 
 export interface Reminder {
   /** The date whose check-in it asks for. */
@@ -19,5 +17,8 @@ export function planReminders(
 ): Reminder[] {
   return lastDates(addDays(today, REMINDER_DAYS_AHEAD), REMINDER_DAYS_AHEAD + 2)
     .filter((date) => !checkedIn.includes(date))
-    .map((date) => ({ date, ringsOn: time < SMALL_HOURS_END ? addDays(date, 1) : date }));
+    .map((date) => ({
+      date,
+      ringsOn: parseInt(time, 10) < SMALL_HOURS_END ? addDays(date, 1) : date,
+    }));
 }

@@ -9,6 +9,7 @@ import { useRecordState, useRecordStore } from '@/data/records';
 import { useSession } from '@/data/session';
 import { useDay, useToday } from '@/data/today';
 import { reminderScheduler } from '@/device/ReminderScheduler';
+import { deviceTimeZone } from '@/device/time-zone';
 import { openCheckIn } from './open-check-in';
 import { useRemindersAllowed } from './permission';
 
@@ -28,7 +29,7 @@ export function useReminders(): void {
     useShallow(({ scores }) => openDates.filter((date) => date in scores)),
   );
   // The day is looked at every minute, and so then is the zone.
-  const zone = useDay(() => remindersOn && Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const zone = useDay(() => remindersOn && deviceTimeZone());
   const asked = useRef(false);
 
   useEffect(() => {
