@@ -2,28 +2,30 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { isMotionReduced } from '@/components/motion';
+import { later } from './later';
 import type { Routes } from './routes';
-import { AffirmationsScreen } from './screens/AffirmationsScreen';
-import { AreasScreen } from './screens/AreasScreen';
 import { CheckInScreen } from './screens/CheckInScreen';
-import { DayScreen } from './screens/DayScreen';
-import { GoalsScreen } from './screens/GoalsScreen';
 import { HistoryScreen } from './screens/HistoryScreen';
-import { MailLinkScreen } from './screens/MailLinkScreen';
-import { ModerationScreen } from './screens/ModerationScreen';
-import { OnboardingScreen } from './screens/OnboardingScreen';
-import { PaywallScreen } from './screens/PaywallScreen';
-import { PostScreen } from './screens/PostScreen';
-import { ReportScreen } from './screens/ReportScreen';
-import { ReportsScreen } from './screens/ReportsScreen';
-import { RulesScreen } from './screens/RulesScreen';
-import { SettingsScreen } from './screens/SettingsScreen';
-import { SyncScreen } from './screens/SyncScreen';
-import { TasksScreen } from './screens/TasksScreen';
-import { WelcomeScreen } from './screens/WelcomeScreen';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<Routes>();
+
+const Affirmations = later('AffirmationsScreen');
+const Areas = later('AreasScreen');
+const Day = later('DayScreen');
+const Goals = later('GoalsScreen');
+const MailLink = later('MailLinkScreen');
+const Moderation = later('ModerationScreen');
+const Onboarding = later('OnboardingScreen');
+const Paywall = later('PaywallScreen');
+const Post = later('PostScreen');
+const Report = later('ReportScreen');
+const Reports = later('ReportsScreen');
+const Rules = later('RulesScreen');
+const Settings = later('SettingsScreen');
+const Sync = later('SyncScreen');
+const Tasks = later('TasksScreen');
+const Welcome = later('WelcomeScreen');
 
 /** Where the app stands: nobody is signed in, a new account has no areas yet, or all is set up. */
 export type Stage = 'signedOut' | 'onboarding' | 'member';
@@ -33,35 +35,31 @@ export function Navigator({ stage }: { stage: Stage }): ReactElement {
   const animation = Platform.OS === 'web' || isMotionReduced() ? 'none' : 'default';
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, animation, cardStyle: styles.card }}>
-      {stage === 'signedOut' && <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />}
+      {stage === 'signedOut' && <Stack.Screen name="Welcome" component={Welcome} />}
       {stage === 'member' && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
           <Stack.Screen name="History" getComponent={() => HistoryScreen} />
-          <Stack.Screen name="Day" getComponent={() => DayScreen} />
-          <Stack.Screen name="Areas" getComponent={() => AreasScreen} />
-          <Stack.Screen name="Tasks" getComponent={() => TasksScreen} />
-          <Stack.Screen name="Rules" getComponent={() => RulesScreen} />
-          <Stack.Screen name="Goals" getComponent={() => GoalsScreen} />
-          <Stack.Screen name="Affirmations" getComponent={() => AffirmationsScreen} />
-          <Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
-          <Stack.Screen name="Report" getComponent={() => ReportScreen} />
-          <Stack.Screen name="Post" getComponent={() => PostScreen} />
-          <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
-          <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
-          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-          <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
+          <Stack.Screen name="Day" component={Day} />
+          <Stack.Screen name="Areas" component={Areas} />
+          <Stack.Screen name="Tasks" component={Tasks} />
+          <Stack.Screen name="Rules" component={Rules} />
+          <Stack.Screen name="Goals" component={Goals} />
+          <Stack.Screen name="Affirmations" component={Affirmations} />
+          <Stack.Screen name="Reports" component={Reports} />
+          <Stack.Screen name="Report" component={Report} />
+          <Stack.Screen name="Post" component={Post} />
+          <Stack.Screen name="Moderation" component={Moderation} />
+          <Stack.Screen name="Paywall" component={Paywall} />
+          <Stack.Screen name="Settings" component={Settings} />
+          <Stack.Screen name="Sync" component={Sync} />
         </Stack.Group>
       )}
       {stage !== 'signedOut' && (
-        <Stack.Screen
-          name="Onboarding"
-          navigationKey={stage}
-          getComponent={() => OnboardingScreen}
-        />
+        <Stack.Screen name="Onboarding" navigationKey={stage} component={Onboarding} />
       )}
-      <Stack.Screen name="MailLink" getComponent={() => MailLinkScreen} />
+      <Stack.Screen name="MailLink" component={MailLink} />
     </Stack.Navigator>
   );
 }

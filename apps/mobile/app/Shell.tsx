@@ -1,12 +1,15 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/tokens';
 import { Drawer } from './Drawer';
+import { fetchLaterScreens } from './later';
 import { linking } from './linking';
 import { Navigator, type Stage } from './Navigator';
 import { navigationRef } from './routes';
+
+const AFTER_FIRST_PAINT_MS = 300;
 
 const theme = {
   ...DarkTheme,
@@ -18,6 +21,10 @@ export function Shell({ stage }: { stage: Stage }): ReactElement {
   const { t } = useTranslation();
   const [current, setCurrent] = useState<string>();
   const followRoute = (): void => setCurrent(navigationRef.getCurrentRoute()?.name);
+  useEffect(() => {
+    const timer = setTimeout(fetchLaterScreens, AFTER_FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <NavigationContainer
       ref={navigationRef}

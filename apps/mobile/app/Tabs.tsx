@@ -8,16 +8,18 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsWide } from '@/components/use-is-wide';
 import { BAR_TEXT_SCALE, colors, space } from '@/constants/tokens';
+import { later } from './later';
 import { TAB_ICONS } from './menu';
 import type { TabRoutes } from './routes';
-import { AnalyticsScreen } from './screens/AnalyticsScreen';
-import { CommunityScreen } from './screens/CommunityScreen';
 import { HomeScreen } from './screens/HomeScreen';
 
 // Off by default on the web, where a hidden tab would then still take the keyboard's focus.
 enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const Analytics = later('AnalyticsScreen');
+const Community = later('CommunityScreen');
 
 /** On wide screens the sidebar lists the tabs instead. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
@@ -56,8 +58,8 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Analytics" getComponent={() => AnalyticsScreen} />
-      <Tab.Screen name="Community" getComponent={() => CommunityScreen} />
+      <Tab.Screen name="Analytics" component={Analytics} />
+      <Tab.Screen name="Community" component={Community} />
     </Tab.Navigator>
   );
 }

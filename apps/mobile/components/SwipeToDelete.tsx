@@ -30,6 +30,7 @@ export function SwipeToDelete({
       keyboardShouldPersistTaps="handled"
       onLayout={onLayout}
       style={styles.scroller}
+      contentContainerStyle={width === undefined && styles.unmeasured}
     >
       <View style={{ width }}>{children}</View>
       {width !== undefined && (
@@ -45,6 +46,7 @@ export function SwipeToDelete({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
+  unmeasured: { width: '100%', flexDirection: 'column' },
   action: {
     flexGrow: 1,
     minWidth: 80,

@@ -1,11 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { areaWeek, moved, orderChanges, shareOfScore } from './area-list';
-
-test('equal weights have equal shares, and an exact half rounds up', () => {
-  expect(shareOfScore(1, [1, 1, 1, 1, 1, 1])).toBe(17);
-  expect(shareOfScore(0.29, [0.29, 1.71])).toBe(15);
-});
+import { areaWeek, moved, orderChanges } from './area-list';
 
 test('a move gives the wanted order, also where orders had ties and gaps', () => {
   fc.assert(

@@ -1,7 +1,6 @@
 import { lastDates, type LocalDate } from './dates';
 import type { Area } from './entities/area';
 import type { AreaScore, CheckIn } from './entities/check-in';
-import { sum } from './score';
 
 type Placed = Pick<Area, 'id' | 'order'>;
 
@@ -9,12 +8,6 @@ export const AREA_WEEK_DAYS = 7;
 
 /** The fields that bring an archived area back. */
 export const RESTORED = { archived: false, archivedOverLimit: false } as const;
-
-/** In whole per cents. Each is rounded on its own, so that equal weights show equal shares. */
-export function shareOfScore(weight: number, allWeights: readonly number[]): number {
-  const hundredths = (value: number): number => Math.round(value * 100);
-  return Math.round((100 * hundredths(weight)) / sum(allWeights.map(hundredths)));
-}
 
 export function orderAfter(areas: readonly Placed[]): number {
   return Math.max(-1, ...areas.map(({ order }) => order)) + 1;

@@ -18,6 +18,7 @@ export const problemTexts = {
   nothingScored: 'Score at least one area',
   idMismatch: 'The id does not match the record',
   nameTaken: 'You already have an area with this name',
+  nameIsAddress: "Use a name that isn't an e-mail address",
   weekday: 'Choose at least one day',
 } as const;
 

@@ -57,9 +57,9 @@ function apportion(total: number, parts: readonly number[]): number[] {
   return pieces;
 }
 
-/** Each weight's share of the score in whole per cents, which add up to 100. */
-export function weightShares(weights: readonly number[]): number[] {
-  return apportion(100, weights.map(hundredths));
+/** A weight's share of the score in whole per cents. Each is rounded alone, so that equal weights show alike. */
+export function shareOfScore(weight: number, allWeights: readonly number[]): number {
+  return divideRounding(100 * hundredths(weight), sum(allWeights.map(hundredths)));
 }
 
 export type Explained<Area> = Area & { earned: number; lost: number };

@@ -1,6 +1,5 @@
-import { DEFAULT_AREA_EMOJI } from '@habit/core';
+import { shareOfScore, DEFAULT_AREA_EMOJI } from '@habit/core';
 import { readWeight, type AreaFields, type TypedArea } from '@habit/core/area-form';
-import { shareOfScore } from '@habit/core/area-list';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { shareOfScore } from '@habit/core/area-list';
+import { shareOfScore } from '@habit/core';
 import { t } from 'i18next';
 
 /** "23%", for one of these weights. */

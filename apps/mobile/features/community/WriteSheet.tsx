@@ -30,13 +30,13 @@ export function WriteSheet({
   children,
   ...sheet
 }: WriteSheetProps): ReactElement {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation(['community', 'common', 'problems']);
   // As it was on opening: the field must stay if the name is saved and the post then fails.
   const [name] = useState(publicName(useProfile().displayName));
   const newName = profileFields.shape.displayName
     .unwrap()
     .refine((typed) => name ?? publicName(typed), {
-      error: ({ input }) => t(input ? 'name.isAddress' : 'name.required'),
+      error: ({ input }) => t(input ? 'problems:nameIsAddress' : 'name.required'),
     });
   const form = useSchemaForm(SCHEMAS[kind].extend({ newName }), { text: item, newName: '' });
   return (

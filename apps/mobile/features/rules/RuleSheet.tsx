@@ -5,9 +5,9 @@ import { FormField, useSchemaForm } from '@/components/form';
 import { FormSheet } from '@/components/FormSheet';
 import { Notice } from '@/components/Notice';
 import { SheetActions } from '@/components/SheetActions';
-import { toastError } from '@/components/Toast';
 import { useDeleteRecord } from '@/components/use-delete-record';
 import type { EditorProps } from '@/components/use-editor';
+import { useSheetAction } from '@/components/use-sheet-action';
 import { newId } from '@/data/new-id';
 import { useRecordStore } from '@/data/records';
 import { useLimit } from '@/features/pro/use-limit';
@@ -26,7 +26,11 @@ export function RuleSheet({ item: rule, open, onClose }: EditorProps<Rule>): Rea
   const archive = {
     label: t('common:archive'),
     icon: 'archive' as const,
-    onPress: () => write({ active: false, archivedOverLimit: false }).then(onClose, toastError),
+    onPress: useSheetAction(
+      form,
+      (changed) => write({ ...changed, active: false, archivedOverLimit: false }),
+      onClose,
+    ),
   };
   return (
     <FormSheet

@@ -1,4 +1,5 @@
-import { PROFILE_ID, profileFields } from '@habit/core';
+import { problem, PROFILE_ID, profileFields } from '@habit/core';
+import { publicName } from '@habit/core/community';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormField, useSchemaForm } from '@/components/form';
@@ -11,7 +12,12 @@ import { colors } from '@/constants/tokens';
 import { useProfile } from '@/data/member';
 import { useRecordStore } from '@/data/records';
 
-const nameForm = profileFields.pick({ displayName: true });
+const nameForm = profileFields
+  .pick({ displayName: true })
+  .refine(({ displayName }) => displayName === '' || publicName(displayName), {
+    ...problem('nameIsAddress'),
+    path: ['displayName'],
+  });
 
 function DisplayNameSheet({ item: displayName, open, onClose }: EditorProps<string>): ReactElement {
   const { t } = useTranslation('settings');

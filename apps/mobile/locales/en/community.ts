@@ -23,7 +23,6 @@ export const community = {
     field: 'Display name',
     hint: 'Members see this name, never your e-mail address. You can change it in Settings.',
     required: 'Choose a name to post under',
-    isAddress: "Use a name that isn't an e-mail address",
     shownAs: 'Every member can read this, under the name {{name}}.',
   },
   post: {

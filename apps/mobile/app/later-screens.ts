@@ -1,0 +1,19 @@
+// Everything but the daily round. On the web these are a script of their own, fetched after Home is shown.
+export { AffirmationsScreen } from './screens/AffirmationsScreen';
+export { AnalyticsScreen } from './screens/AnalyticsScreen';
+export { AreasScreen } from './screens/AreasScreen';
+export { CommunityScreen } from './screens/CommunityScreen';
+export { DayScreen } from './screens/DayScreen';
+export { GoalsScreen } from './screens/GoalsScreen';
+export { MailLinkScreen } from './screens/MailLinkScreen';
+export { ModerationScreen } from './screens/ModerationScreen';
+export { OnboardingScreen } from './screens/OnboardingScreen';
+export { PaywallScreen } from './screens/PaywallScreen';
+export { PostScreen } from './screens/PostScreen';
+export { ReportScreen } from './screens/ReportScreen';
+export { ReportsScreen } from './screens/ReportsScreen';
+export { RulesScreen } from './screens/RulesScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
+export { SyncScreen } from './screens/SyncScreen';
+export { TasksScreen } from './screens/TasksScreen';
+export { WelcomeScreen } from './screens/WelcomeScreen';
