@@ -294,6 +294,7 @@ test('a request under way when another tab changes account is neither sent as no
   await expectHome(device);
   await push.fulfill({ status: 401, json: { code: 'not_signed_in', message: 'Sign in first' } });
 
+  await page.bringToFront();
   await device.checkIn(3);
   await expect
     .poll(async () => (await second.get('/checkins')).body.items)

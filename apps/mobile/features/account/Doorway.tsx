@@ -12,7 +12,8 @@ import { Wordmark } from '@/components/Wordmark';
 import { colors, space } from '@/constants/tokens';
 
 const EMBLEM = { side: 104, filled: 78 };
-const LARGE_NAME_FROM = 360;
+/** On a narrower screen, doubled text would break a word of the large name. */
+const LARGE_NAME_FROM = 375;
 
 /** The frame of the screens that lead into the app. */
 export function Doorway({ children }: { children: ReactNode }): ReactElement {
@@ -66,12 +67,7 @@ const styles = StyleSheet.create({
     paddingTop: 72,
   },
   brand: { alignItems: 'center' },
-  // It takes the margins too, so that large text doesn't break a word.
-  name: {
-    alignSelf: 'stretch',
-    marginHorizontal: -space.xl,
-    marginTop: space.lg,
-  },
+  name: { marginTop: space.lg },
   tagline: { maxWidth: 320 },
   step: { marginBottom: space.xs },
 });
