@@ -1,6 +1,6 @@
-import { localDateOf } from '@habit/core';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { reportWorkerOf } from '../../src/reports/worker';
 import { generateHistory, pushAll } from '../../testing/history';
 import { serverForFile } from '../support';
 import { describedRoutes, exampleRequest, send } from './routes';
@@ -75,17 +75,15 @@ test('every route but the public ones answers 401 without a good token', async (
 
 test("no route lets one user read or change another's records", async () => {
   const [owner, other] = [await addPro(), await addPro()];
-  await pushAll(owner, generateHistory({ until: localDateOf(Date.now()), days: 14 }));
+  await pushAll(owner, generateHistory({ until: server.stamp().slice(0, 10), days: 14 }));
   const id = randomUUID();
   for (const route of routes.filter(({ method }) => /PUT|POST/.test(method))) {
     if (/^\/(auth|blocks)|flags$/.test(route.path)) continue;
     const request = exampleRequest(route, { id, text: isShared(route) ? 'Hello' : PRIVATE_TEXT });
     await send(server, route, request, await owner.accessToken());
   }
-  // Reports are written in the background.
-  await expect
-    .poll(async () => JSON.stringify(await rowsOf(owner.id)), { timeout: 30_000 })
-    .not.toContain('"pending"');
+  // Or it might add a scheduled report between the two looks at the rows.
+  await reportWorkerOf(server.context).stop();
   const before = await rowsOf(owner.id);
   const holdingText = Object.keys(before).filter((name) =>
     JSON.stringify(before[name]).includes(PRIVATE_TEXT),
@@ -94,7 +92,8 @@ test("no route lets one user read or change another's records", async () => {
     expect.arrayContaining(['areas', 'check_ins', 'goals', 'rules', 'tasks', 'triggers']),
   );
 
-  for (const table of ['images', 'posts', 'comments']) expect(before[table], table).not.toEqual([]);
+  for (const table of ['images', 'reports', 'posts', 'comments'])
+    expect(before[table], table).not.toEqual([]);
 
   const knownIds = Object.values(before).map((rows) => rows[0]?.id);
   const ids = new Set([id, ...knownIds.filter((each) => /^[\da-f-]{36}$/.test(each))]);

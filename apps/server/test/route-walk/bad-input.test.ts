@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { inspect } from 'node:util';
 import { expect, test } from 'vitest';
+import { generateHistory, pushAll } from '../../testing/history';
 import { TEST_PASSWORD } from '../../testing/test-server';
 import { serverForFile } from '../support';
 import { describedRoutes, exampleRequest, send } from './routes';
@@ -19,9 +20,11 @@ const member = await server.addMember({
 });
 
 const neighbour = await server.addMember();
+await pushAll(member, generateHistory({ until: server.stamp().slice(0, 10), days: 14 }));
 
 /** Makes the things that a route's id can stand for, so that requests get past "not found". */
 async function idFor(route) {
+  if (route.path === '/reports/{id}') return (await member.get('/reports')).body.items[0].id;
   const author = /flags|blocks/.test(route.path) ? neighbour : member;
   const filling = {
     id: route.path.startsWith('/blocks') ? neighbour.id : randomUUID(),

@@ -1,4 +1,10 @@
-import { replacedCheckInId, taskCompletionId, type CheckIn } from '@habit/core';
+import {
+  addDays,
+  startOfWeek,
+  replacedCheckInId,
+  taskCompletionId,
+  type CheckIn,
+} from '@habit/core';
 import sharp from 'sharp';
 import { TEST_PASSWORD, type TestServer } from '../../testing/test-server';
 
@@ -61,7 +67,8 @@ export async function describedRoutes({ api }: TestServer): Promise<DescribedRou
 
 function exampleText(name: string, { format }: Schema, { id, text }: Filling): unknown {
   const now = new Date().toISOString();
-  if (/deletedAt|restoredAt|cursor|periodStart/.test(name)) return undefined;
+  if (/deletedAt|restoredAt|cursor/.test(name)) return undefined;
+  if (name === 'periodStart') return startOfWeek(addDays(now.slice(0, 10), -7));
   if (format === 'uuid' || /^id$|Id$/.test(name)) return id;
   if (format === 'date-time' || name.endsWith('At')) return now;
   if (format === 'date' || /date|lastShown/i.test(name)) return now.slice(0, 10);
@@ -71,7 +78,7 @@ function exampleText(name: string, { format }: Schema, { id, text }: Filling): u
     code: '123456',
     emoji: '⭐',
     reminderTime: '21:00',
-    timezone: 'Europe/Berlin',
+    timezone: 'UTC',
     imagePath: `images/${id}`,
   };
   return special[name] ?? text;
