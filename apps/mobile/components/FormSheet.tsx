@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '@/device/haptics';
 import { confirm } from './Dialog';
-import { describeError } from './describe-error';
 import { FieldError } from './FieldError';
 import { FooterButtons } from './FooterButtons';
 import { Sheet, type SheetProps } from './Sheet';
+import { useSubmit } from './use-submit';
 
 interface FormSheetProps<Input extends FieldValues, Output extends FieldValues> extends Omit<
   SheetProps,
@@ -30,24 +30,12 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   ...sheet
 }: FormSheetProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const [failures, setFailures] = useState(0);
-  const [failure, setFailure] = useState<string>();
-
-  function fail(message?: string): void {
-    setFailure(message);
-    setFailures((count) => count + 1);
-  }
-
-  async function save(values: Output): Promise<void> {
-    try {
-      await onSave(values);
-    } catch (error) {
-      return fail(describeError(error));
-    }
+  const { isDirty } = useFormState({ control: form.control });
+  const { submit, busy, failure, failures } = useSubmit(form, async (values) => {
+    await onSave(values);
     haptics.success();
     onClose();
-  }
+  });
 
   async function cancel(): Promise<void> {
     if (
@@ -67,9 +55,9 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
       <FieldError message={failure} />
       <FooterButtons
         onCancel={cancel}
-        onSave={form.handleSubmit(save, () => fail())}
+        onSave={submit}
         saveLabel={saveLabel}
-        busy={isSubmitting}
+        busy={busy}
         disabled={disabled}
         failures={failures}
       />

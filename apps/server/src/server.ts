@@ -10,6 +10,8 @@ import type { Context } from './context';
 import { reportWorkerOf } from './reports/worker';
 
 const SHUTDOWN_GRACE_MS = 5000;
+/** Longer than proxies and clients keep a connection, so that none is closed as it is reused. */
+const KEEP_ALIVE_MS = 65_000;
 
 export interface ServerParts {
   config: Config;
@@ -45,7 +47,7 @@ export async function startServer({
   now = Date.now,
 }: ServerParts): Promise<RunningServer> {
   const keys = await loadSigningKeys(database.db);
-  const server = createServer();
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
   const address = await listen(server, config);
   const context = {
     config,

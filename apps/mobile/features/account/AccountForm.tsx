@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { useShake } from '@/components/motion';
 import { Stack } from '@/components/Stack';
-import type { Submission } from './use-submit';
+import type { Submission } from '@/components/use-submit';
 
 interface AccountFormProps {
   submission: Submission;

@@ -10,7 +10,7 @@ import { AccountForm } from './AccountForm';
 import { StepHeading } from './Doorway';
 import { EmailField } from './fields';
 import { RedeemForm } from './RedeemForm';
-import { useSubmit } from './use-submit';
+import { useSubmit } from '@/components/use-submit';
 import type { StepProps } from './welcome-step';
 
 export function AskForMailStep({ email, goTo }: StepProps): ReactElement {

@@ -8,7 +8,7 @@ import { ANONYMOUS, signInBy } from '@/data/sign-in';
 import { AccountForm } from './AccountForm';
 import { StepHeading } from './Doorway';
 import { EmailField, PasswordField } from './fields';
-import { useSubmit } from './use-submit';
+import { useSubmit } from '@/components/use-submit';
 import type { StepName, StepProps } from './welcome-step';
 
 /** Signs in with a password or, with `isNew`, creates the account. */

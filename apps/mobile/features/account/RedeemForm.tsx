@@ -12,7 +12,7 @@ import { refusalOf } from '@/data/api-errors';
 import { AccountForm } from './AccountForm';
 import { PasswordField } from './fields';
 import { redeemMail, type Redemption } from './redeem-mail';
-import { useSubmit } from './use-submit';
+import { useSubmit } from '@/components/use-submit';
 
 const notAsked = z.string().transform(() => undefined);
 

@@ -5,7 +5,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { describeError } from '@/components/describe-error';
+import { describeError } from './describe-error';
 import { refusalOf } from '@/data/api-errors';
 
 export interface Submission {
