@@ -51,9 +51,11 @@ function editRecord(scene: Scene): Promise<void> {
   if (!known) {
     const provisional = kind === 'areas' && random.chance(0.5);
     const at = provisional ? undefined : now;
+    // The other tab may have just stored this area, and then only a stamp moves it.
+    const stamp = kind === 'areas' && !provisional ? ['updatedAt', 'orderedAt'] : ['updatedAt'];
     return write(
       scene,
-      { kind, id, fields: { name, target: 7, weight: 1, order: serial, provisional } },
+      { kind, id, fields: { name, target: 7, weight: 1, order: serial, provisional }, stamp },
       { part: 'content', value: name, at },
       { part: 'deleted', value: false },
       ...(kind === 'areas' ? [{ part: 'order', value: serial, at }] : []),
