@@ -30,6 +30,9 @@ test('--help, --version and a mistyped command open nothing', async () => {
     stderr: expect.stringContaining('Did you mean backup?'),
   });
   expect(await runCommand(settings, 'nonsense')).toMatchObject({ code: 1, stdout: '' });
+  await expect(startCommand(settings, npm('start', '--', 'bakup'))).rejects.toThrow(
+    'unknown command',
+  );
   expect(readdirSync(settings.DATA_DIR)).toEqual([]);
 });
 

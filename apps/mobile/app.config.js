@@ -5,8 +5,8 @@ const APP_ID = 'app.habitdashboard';
 const PAGE = '#0b0b0c';
 const ACCENT = '#E03131';
 
-const { EXPO_PUBLIC_SERVER_URL: serverUrl } = process.env;
-if (serverUrl !== undefined && !/^https?:\/\/[^\s/]+\/?$/.test(serverUrl))
+const { EXPO_PUBLIC_SERVER_URL: serverUrl = 'http://127.0.0.1:8080' } = process.env;
+if (!/^https?:\/\/[^\s/]+\/?$/.test(serverUrl))
   throw new Error('EXPO_PUBLIC_SERVER_URL must look like https://habits.example.com');
 
 /** Android's default of 6 MB is less than ten years of check-ins. */
@@ -53,6 +53,7 @@ module.exports = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
+  extra: { serverUrl: serverUrl.replace(/\/$/, '') },
   web: { output: 'single' },
   experiments: { reactCompiler: true },
   // The first in this list is the last to change a native file.

@@ -1,5 +1,7 @@
-/** Set when the app is bundled; `npm run phone` points it at the development machine. */
-export const serverUrl = (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://127.0.0.1:8080').replace(
-  /\/$/,
-  '',
-);
+import Constants from 'expo-constants';
+
+/**
+ * From EXPO_PUBLIC_SERVER_URL, by way of app.config.js. Read here from `process.env`, Metro's cache
+ * would keep the address of an earlier build.
+ */
+export const serverUrl = Constants.expoConfig?.extra?.serverUrl as string;

@@ -15,6 +15,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// jest-expo lacks some of its native modules. This is a phone that has never allowed reminders.
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  cancelAllScheduledNotificationsAsync: async () => undefined,
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes: Uint8Array) => crypto.getRandomValues(bytes),
 }));
@@ -24,7 +31,11 @@ jest.mock('expo-constants', () => ({
   default: {
     executionEnvironment: 'bare',
     linkingUri: '',
-    expoConfig: { scheme: 'habitdashboard', version: '1.0.0' },
+    expoConfig: {
+      scheme: 'habitdashboard',
+      version: '1.0.0',
+      extra: { serverUrl: 'http://127.0.0.1:8080' },
+    },
   },
 }));
 
