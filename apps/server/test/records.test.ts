@@ -72,15 +72,18 @@ test('a check-in is judged by its stamp, not by its arrival', async () => {
 });
 
 test('a check-in replaced unseen is kept once; one that was seen is not', async () => {
+  const save = (record) =>
+    member.post('/sync/push', {
+      writes: [{ kind: 'checkIns', record: { ...record, id: '2027-01-06' } }],
+    });
   const phone = checkIn({ wins: ['ran'], version: 'phone', updatedAt: server.stamp(-HOUR_MS) });
-  await member.put('/checkins/2027-01-06', checkIn({ version: 'tablet' }));
-  await member.put('/checkins/2027-01-06', phone);
-  await member.put(
-    '/checkins/2027-01-06',
+  await save(checkIn({ version: 'tablet' }));
+  await save(phone);
+  await save(
     checkIn({ mood: 5, version: 'edit', seenVersions: ['tablet'], updatedAt: server.stamp(1) }),
   );
   const { nextCursor } = (await member.post('/sync/pull', {})).body;
-  await member.put('/checkins/2027-01-06', phone);
+  await save(phone);
   expect((await member.get('/replaced-checkins')).body.items).toMatchObject([{ wins: ['ran'] }]);
   expect((await member.post('/sync/pull', { cursor: nextCursor })).body.items).toEqual([]);
 });

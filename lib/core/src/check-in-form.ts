@@ -20,7 +20,9 @@ export interface Draft extends Pick<CheckIn, NoteKind | 'triggerIds' | 'seenVers
 export type AreaQuestion = Pick<AreaScore, 'areaId' | 'target' | 'weight'>;
 
 /** The versions that a save made from this check-in has seen. */
-export function lineageOf(checkIn: CheckIn | undefined): string[] {
+export function lineageOf(
+  checkIn: Pick<CheckIn, 'version' | 'seenVersions'> | undefined,
+): string[] {
   return checkIn ? [...checkIn.seenVersions, checkIn.version].slice(-MAX_SEEN_VERSIONS) : [];
 }
 

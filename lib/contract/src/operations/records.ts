@@ -16,7 +16,7 @@ const RESOURCES = {
 } satisfies Record<Exclude<Kind, 'profiles'>, string>;
 
 function upsertBody(kind: Kind): z.ZodType {
-  const { id: _, ...shape } = entities[kind].schema.shape;
+  const { id: _id, provisional: _provisional, ...shape } = entities[kind].schema.shape;
   const implied = Object.keys(impliedFields(kind, {})).map((field) => [field, true]);
   return z.object(shape).partial(Object.fromEntries(implied));
 }
