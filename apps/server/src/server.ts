@@ -7,7 +7,7 @@ import { createApp } from './app';
 import { loadSigningKeys } from './auth/signing-keys';
 import type { Config } from './config';
 import type { Context } from './context';
-import { reportWorkerOf } from './reports/worker';
+import { createReportWorker } from './reports/worker';
 
 const SHUTDOWN_GRACE_MS = 5000;
 /** Longer than proxies and clients keep a connection, so that none is closed as it is reused. */
@@ -49,17 +49,18 @@ export async function startServer({
   const keys = await loadSigningKeys(database.db);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
   const address = await listen(server, config);
-  const context = {
+  const reportWorker = createReportWorker(() => context);
+  const context: Context = {
     config,
     database,
     db: database.db,
     keys,
     log,
     now,
+    reportWorker,
     url: config.PUBLIC_URL ?? address,
   };
   server.on('request', createApp(context, webDir));
-  const reportWorker = reportWorkerOf(context);
   reportWorker.start();
 
   async function stop(): Promise<void> {

@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '@habit/core';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { claimReport, enqueue, settle } from '../src/reports/queue';
-import { reportWorkerOf } from '../src/reports/worker';
 import { startServer } from '../src/server';
 import { apiClient } from '../testing/api-client';
 import { startFakeModel, wellWritten } from '../testing/fake-model';
@@ -15,7 +14,7 @@ const { context } = server;
 const THIS_WEEK = { period: 'week', periodStart: '2027-01-04' };
 const NEVER = new Promise(() => {});
 const PATIENT = { timeout: 30_000 };
-const idle = (each = server) => reportWorkerOf(each.context).wake();
+const idle = (each = server) => each.context.reportWorker.wake();
 const latest = async () => (await member.get('/reports')).body.items[0];
 const makePending = () =>
   enqueue(context.db, context.now(), { ...THIS_WEEK, userId: member.id, final: false }, 'member');

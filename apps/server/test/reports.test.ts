@@ -2,7 +2,6 @@ import { addDays } from '@habit/core';
 import { reports } from '@habit/db/schema/reports';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { reportWorkerOf } from '../src/reports/worker';
 import { generateHistory, pushAll } from '../testing/history';
 import { serverForFile } from './support';
 
@@ -19,7 +18,7 @@ async function memberWith(shape, fields) {
 
 function tickAt(instant) {
   server.setClock(instant);
-  return reportWorkerOf(server.context).wake();
+  return server.context.reportWorker.wake();
 }
 
 test('too few check-ins do not use up the period; a report does', async () => {

@@ -13,7 +13,6 @@ import { ApiError, invalid } from '../http/errors';
 import { readConsent } from './consent';
 import { enqueue, isReport, type StoredReport } from './queue';
 import { hasEnoughData } from './source';
-import { reportWorkerOf } from './worker';
 
 /** "Generate now". The built-in writer answers at once; a model's report is left pending. */
 export async function requestReport(
@@ -21,7 +20,7 @@ export async function requestReport(
   account: Account,
   { period, periodStart }: { period: Period; periodStart?: LocalDate },
 ): Promise<StoredReport> {
-  const { db, now } = context;
+  const { db, now, reportWorker } = context;
   const today = dateInZone(now(), account.timezone);
   const key = {
     userId: account.id,
@@ -42,9 +41,8 @@ export async function requestReport(
     throw new ApiError(422, { code: 'not_enough_data', message: 'Not enough data yet' });
 
   await enqueue(db, now(), { ...key, final: today >= closingDate(key) }, 'member');
-  const worker = reportWorkerOf(context);
-  if ((await readConsent(context, account.id)).agreed) void worker.wake();
-  else await worker.run(key);
+  if ((await readConsent(context, account.id)).agreed) void reportWorker.wake();
+  else await reportWorker.run(key);
   const report = await find();
   if (!report) throw await missingAccount(context, account.id);
   return report;

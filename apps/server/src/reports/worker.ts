@@ -17,7 +17,8 @@ export interface ReportWorker {
   stop(): Promise<void>;
 }
 
-function createReportWorker(context: Context): ReportWorker {
+/** The context holds the worker, so it is asked for only once there is work. */
+export function createReportWorker(contextOf: () => Context): ReportWorker {
   const stopping = new AbortController();
   const scheduled = new Map<Period, string>();
   let latest = Promise.resolve();
@@ -25,12 +26,14 @@ function createReportWorker(context: Context): ReportWorker {
   let timer: NodeJS.Timeout | undefined;
 
   async function runNext(only?: ReportKey): Promise<boolean> {
+    const context = contextOf();
     const report = await claimReport(context, only);
     if (report) await runReport(context, report, stopping.signal);
     return report !== undefined;
   }
 
   async function work(): Promise<void> {
+    const context = contextOf();
     waiting = false;
     for (const closing of closingPeriods(context.now())) {
       if (scheduled.get(closing.period) === closing.periodStart) continue;
@@ -47,7 +50,9 @@ function createReportWorker(context: Context): ReportWorker {
     waiting = true;
     return (latest = latest
       .then(work)
-      .catch((error: unknown) => context.log.error({ err: error }, 'The report worker failed')));
+      .catch((error: unknown) =>
+        contextOf().log.error({ err: error }, 'The report worker failed'),
+      ));
   }
 
   return {
@@ -63,12 +68,4 @@ function createReportWorker(context: Context): ReportWorker {
       return latest;
     },
   };
-}
-
-const workers = new WeakMap<Context, ReportWorker>();
-
-/** Each server has one, shared by its routes and its start and stop. */
-export function reportWorkerOf(context: Context): ReportWorker {
-  if (!workers.has(context)) workers.set(context, createReportWorker(context));
-  return workers.get(context)!;
 }

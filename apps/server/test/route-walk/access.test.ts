@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { reportWorkerOf } from '../../src/reports/worker';
 import { generateHistory, pushAll } from '../../testing/history';
 import { serverForFile } from '../support';
 import { describedRoutes, exampleRequest, send } from './routes';
@@ -83,7 +82,7 @@ test("no route lets one user read or change another's records", async () => {
     await send(server, route, request, await owner.accessToken());
   }
   // Or it might add a scheduled report between the two looks at the rows.
-  await reportWorkerOf(server.context).stop();
+  await server.context.reportWorker.stop();
   const before = await rowsOf(owner.id);
   const holdingText = Object.keys(before).filter((name) =>
     JSON.stringify(before[name]).includes(PRIVATE_TEXT),
