@@ -28,9 +28,9 @@ export const errorSchema = z.object({
 
 export type ErrorBody = z.output<typeof errorSchema>;
 
-export const cursor = z
-  .string()
-  .regex(/^[\w:.+-]{1,200}$/, 'Use the nextCursor of an earlier page');
+export const CURSOR_RULE = 'Use the nextCursor of an earlier page';
+
+export const cursor = z.string().regex(/^[\w:.+-]{1,200}$/, CURSOR_RULE);
 
 export const pageQuery = z.object({ cursor: cursor.optional() });
 

@@ -40,7 +40,7 @@ export function scoresUntil(scores: ScoresByDate, today: LocalDate): DayScore[] 
     .map((date) => ({ date, overallScore: scores[date]! }));
 }
 
-export function within(checkIns: readonly DayScore[], { from, to }: Span): DayScore[] {
+export function within<Day extends DayScore>(checkIns: readonly Day[], { from, to }: Span): Day[] {
   return checkIns.filter(({ date }) => date >= from && date <= to);
 }
 

@@ -1,4 +1,11 @@
-import { areaAverages, averageOf, MIN_WEEKDAY_DAYS, spanEnding, type Span } from './analytics';
+import {
+  areaAverages,
+  averageOf,
+  MIN_WEEKDAY_DAYS,
+  spanEnding,
+  within,
+  type Span,
+} from './analytics';
 import { daysBetween, type LocalDate } from './dates';
 import type { CheckIn } from './entities/check-in';
 import type { TaskCompletion } from './entities/task';
@@ -127,18 +134,16 @@ export function reportFacts(
   today: LocalDate,
   { checkIns, completions, names, responses }: ReportSource,
 ): ReportFacts | undefined {
-  const during = ({ from, to }: Span): ReportSource['checkIns'] =>
-    checkIns.filter(({ date }) => date >= from && date <= to);
   const span = coveredSpan(period, today);
-  const current = during(span);
+  const current = within(checkIns, span);
   if (current.length < MIN_REPORT_CHECK_INS) return undefined;
 
-  const previous = during(coveredSpan(periodBefore(period), today));
+  const previous = within(checkIns, coveredSpan(periodBefore(period), today));
   const comparable = previous.length >= MIN_REPORT_CHECK_INS;
   const average = averageOf(current)!;
   const days = daysBetween(span.from, span.to) + 1;
-  const recent = during(spanEnding(span.to, Math.max(days, MIN_WEEKDAY_DAYS)));
-  const longRun = during(sourceSpan(period, today));
+  const recent = within(checkIns, spanEnding(span.to, Math.max(days, MIN_WEEKDAY_DAYS)));
+  const longRun = within(checkIns, sourceSpan(period, today));
   const counts = countTriggers(current);
   // Only a check-in records the tasks that were not done, so other days would flatter.
   const checkedIn = new Set(current.map(({ date }) => date));

@@ -1,10 +1,6 @@
-import { ApiError } from '../http/errors';
+import { ApiError, fieldRefusal } from '../http/errors';
 
 // Only signing in answers 401: from any other route it would tell the app that its tokens are bad.
-
-function fieldRefusal(code: string, field: string, message: string): ApiError {
-  return new ApiError(422, { code, message, fields: { [field]: message } });
-}
 
 export function wrongCredentials(): ApiError {
   return new ApiError(401, { code: 'wrong_credentials', message: 'Wrong e-mail or password' });

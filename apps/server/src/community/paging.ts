@@ -3,8 +3,7 @@ import { id, stamp } from '@habit/core/fields';
 import type { Db } from '@habit/db/database';
 import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import * as z from 'zod';
-import { invalid } from '../http/errors';
-import { toPage } from '../http/page';
+import { badCursor, toPage } from '../http/page';
 
 const PAGE_SIZE = 20;
 
@@ -20,7 +19,7 @@ export function keyset(
   const clauses = { order: [direction(time), direction(key)], limit: PAGE_SIZE + 1 };
   if (cursor === undefined) return { ...clauses, past: undefined };
   const { data } = position.safeParse(cursor.split('_'));
-  if (!data) throw invalid({ message: 'cursor: Use the nextCursor of an earlier page' });
+  if (!data) throw badCursor();
   return { ...clauses, past: sql`(${time}, ${key}) ${beyond} (${data[0]}, ${data[1]})` };
 }
 

@@ -15,6 +15,16 @@ export function invalid({ message, fields }: Omit<ErrorBody, 'code'>): ApiError 
   return new ApiError(422, { code: 'invalid', message, fields });
 }
 
+/** Worded like a field that failed its schema. */
+export function invalidField(field: string, why: string): ApiError {
+  return invalid({ message: `${field}: ${why}`, fields: { [field]: why } });
+}
+
+/** A refusal with a code of its own, which a form shows beside `field`. */
+export function fieldRefusal(code: string, field: string, message: string): ApiError {
+  return new ApiError(422, { code, message, fields: { [field]: message } });
+}
+
 export function notSignedIn(): ApiError {
   return new ApiError(401, { code: 'not_signed_in', message: 'Sign in first' });
 }

@@ -9,7 +9,7 @@ import {
 import { reports } from '@habit/db/schema/reports';
 import { missingAccount, type Account } from '../auth/accounts';
 import type { Context } from '../context';
-import { ApiError, invalid } from '../http/errors';
+import { ApiError, invalidField } from '../http/errors';
 import { readConsent } from './consent';
 import { enqueue, isReport, type StoredReport } from './queue';
 import { hasEnoughData } from './source';
@@ -35,7 +35,7 @@ export async function requestReport(
   const recent = recentPeriods(period, today);
   if (!standing && !recent.some((each) => isSamePeriod(each, key))) {
     const why = `Use ${recent.map((each) => each.periodStart).join(' or ')}`;
-    throw invalid({ message: `periodStart: ${why}`, fields: { periodStart: why } });
+    throw invalidField('periodStart', why);
   }
   if (!(await hasEnoughData(db, account.id, key, today)))
     throw new ApiError(422, { code: 'not_enough_data', message: 'Not enough data yet' });

@@ -1,4 +1,4 @@
-import { dateInZone, HOUR_MS, isProAt, MINUTE_MS, toStamp, type Stamp } from '@habit/core';
+import { dateInZone, EARLIEST_ZONE_MS, isProAt, MINUTE_MS, toStamp, type Stamp } from '@habit/core';
 import { closingDate, lastClosedPeriod, PERIODS, type ReportPeriod } from '@habit/core/report';
 import { dueReports } from '@habit/db/schema/due-reports';
 import { scheduledPeriods } from '@habit/db/schema/scheduled-periods';
@@ -8,8 +8,7 @@ import type { Context } from '../context';
 import { enqueue } from './queue';
 import { hasEnoughData } from './source';
 
-/** A date begins first at UTC+14, and in every zone on a quarter of an hour. */
-const EARLIEST_ZONE_MS = 14 * HOUR_MS;
+/** In every zone a date begins on a quarter of an hour. */
 const ZONE_STEP_MS = 15 * MINUTE_MS;
 
 function closesAt(period: ReportPeriod, timeZone: string): Stamp {

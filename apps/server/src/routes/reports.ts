@@ -1,28 +1,15 @@
 import { reportOperations } from '@habit/contract/operations/reports';
-import { parseInput } from '@habit/core';
-import { id, localDate } from '@habit/core/fields';
 import { reportSchema } from '@habit/core/report';
-import { reports } from '@habit/db/schema/reports';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Account } from '../auth/accounts';
 import type { Context } from '../context';
-import { invalid, needsPro, notFound } from '../http/errors';
-import { toPage } from '../http/page';
+import { invalid, needsPro } from '../http/errors';
 import { route, type Route } from '../http/route';
 import { giveConsent, readConsent, withdrawConsent } from '../reports/consent';
+import { readReport, readReports } from '../reports/read';
 import { requestReport } from '../reports/request';
-
-const PAGE_SIZE = 30;
 
 function requirePro({ isPro }: Account): void {
   if (!isPro) throw needsPro('Reports need Pro');
-}
-
-function after(cursor: string): SQL {
-  const [periodStart, period = ''] = cursor.split('_');
-  if (!parseInput(localDate, periodStart).ok)
-    throw invalid({ message: 'cursor: Use the nextCursor of an earlier page' });
-  return sql`(${reports.periodStart}, ${reports.period}) < (${periodStart}, ${period})`;
 }
 
 export function reportRoutes(context: Context): Route[] {
@@ -30,17 +17,7 @@ export function reportRoutes(context: Context): Route[] {
   return [
     route(reportOperations.listReports, async ({ account, query: { cursor } }) => {
       requirePro(account);
-      const rows = await db
-        .select()
-        .from(reports)
-        .where(and(eq(reports.userId, account.id), cursor ? after(cursor) : undefined))
-        .orderBy(desc(reports.periodStart), desc(reports.period))
-        .limit(PAGE_SIZE + 1);
-      return toPage(
-        rows.map((row) => reportSchema.parse(row)),
-        PAGE_SIZE,
-        (last) => `${last.periodStart}_${last.period}`,
-      );
+      return readReports(db, account.id, cursor);
     }),
 
     route(reportOperations.generateReport, async ({ account, body }) => {
@@ -50,14 +27,7 @@ export function reportRoutes(context: Context): Route[] {
 
     route(reportOperations.getReport, async ({ account, params }) => {
       requirePro(account);
-      const missing = notFound('There is no such report');
-      if (!parseInput(id, params.id).ok) throw missing;
-      const [row] = await db
-        .select()
-        .from(reports)
-        .where(and(eq(reports.userId, account.id), eq(reports.id, params.id)));
-      if (!row) throw missing;
-      return reportSchema.parse(row);
+      return readReport(db, account.id, params.id);
     }),
 
     route(reportOperations.getModelConsent, ({ account }) => readConsent(context, account.id)),

@@ -5,7 +5,7 @@ import type { Operation } from '../operation';
 
 export function isTimeZone(timeZone: string): boolean {
   try {
-    // Offsets such as +01:00 are left out: PostgreSQL reads their sign the other way round.
+    // Offsets such as +01:00 are left out: Node 20 doesn't know them, and they miss clock changes.
     return /^[a-z]/i.test(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
   } catch {
     return false;
