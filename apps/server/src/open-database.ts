@@ -12,7 +12,7 @@ export async function openDatabase(
   try {
     return DATABASE_URL
       ? await openPostgres(DATABASE_URL, (err) => log.error({ err }, 'A database connection broke'))
-      : await openEmbedded(DATA_DIR);
+      : await openEmbedded(DATA_DIR, (err) => log.error({ err }, 'A vacuum failed'));
   } catch (error) {
     const { message, code } = rootCause(error);
     const place = DATABASE_URL ? 'the database at DATABASE_URL' : `the data folder ${DATA_DIR}`;

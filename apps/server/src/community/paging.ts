@@ -24,8 +24,8 @@ export function keyset(
 }
 
 /**
- * For a page of one post's or one member's rows. Without statistics, which the embedded database
- * never gathers, PostgreSQL expects a handful of those, and would read and sort them all.
+ * For a page of one post's or one member's rows. Until it has gathered statistics,
+ * PostgreSQL expects a handful of those, and would read and sort them all.
  */
 export function inIndexOrder<Rows>(db: Db, read: (tx: Db) => Promise<Rows>): Promise<Rows> {
   return db.transaction(async (tx) => {
