@@ -51,7 +51,7 @@ test('of accounts that send one receipt at once, one gets Pro', async () => {
   const receipt = receiptFor('annual');
   const members = [member, await server.addMember(), await server.addMember()];
   const answers = await Promise.all(members.map((each) => redeem(each, receipt)));
-  expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 422, 422]);
   const users = await Promise.all(members.map((each) => each.get('/me')));
   expect(users.filter(({ body }) => body.isPro)).toHaveLength(1);
 });

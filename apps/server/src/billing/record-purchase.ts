@@ -30,7 +30,7 @@ export function recordPurchase(
       and(eq(purchases.transactionId, purchase.transactionId), eq(purchases.userId, userId)),
     );
     if (!own)
-      throw new ApiError(409, {
+      throw new ApiError(422, {
         code: 'receipt_taken',
         message: 'This purchase belongs to another account',
       });
