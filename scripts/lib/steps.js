@@ -63,7 +63,7 @@ export function install() {
   );
 }
 
-export function buildServer() {
+function buildServer() {
   install();
   unlessCurrent(
     {
