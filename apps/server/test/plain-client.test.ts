@@ -82,3 +82,10 @@ test.each([
   expect(await put(`/${kind}/${id}`, minimal)).toMatchObject(chosen);
   expect((await member.put(`/${kind}/nonsense`, minimal)).status).toBe(422);
 });
+
+test.each([
+  [`/areas/${areaId}`, sleep],
+  [`/checkins/${TODAY}`, answers],
+])('a write to %s without its stamp is told of that alone', async (path, body) => {
+  expect((await member.put(path, body)).body.fields).toEqual({ updatedAt: 'Fill this in' });
+});

@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { toStamp } from '../dates';
 import { parseInput, type Parsed } from '../problems';
 import { overallScore } from '../score';
 import { affirmationSchema } from './affirmation';
@@ -72,10 +73,15 @@ export function impliedFields(kind: Kind, sent: Sent): Sent {
 
 /** Validates a record and completes what follows from it. Device and server both pass through here. */
 export function parseRecord<K extends Kind>(kind: K, sent: Sent): Parsed<RecordOf<K>> {
-  const parsed = parseInput(entities[kind].schema, {
-    ...impliedFields(kind, sent),
-    ...sent,
-  }) as Parsed<AnyRecord>;
+  const parseImplying = (source: Sent): Parsed<AnyRecord> =>
+    parseInput(entities[kind].schema, {
+      ...impliedFields(kind, source),
+      ...sent,
+    }) as Parsed<AnyRecord>;
+  let parsed = parseImplying(sent);
+  // A bad stamp is reported alone, without the fields that were left out and would follow from it.
+  if (!parsed.ok && 'updatedAt' in parsed.fields)
+    parsed = parseImplying({ ...sent, updatedAt: toStamp(0) });
   if (parsed.ok && 'scores' in parsed.value)
     parsed.value.overallScore = overallScore(parsed.value.scores);
   return parsed as Parsed<RecordOf<K>>;
