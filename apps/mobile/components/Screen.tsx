@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/constants/tokens';
 import { AddButton, type AddAction } from './AddButton';
+import { FieldScroll } from './FieldScroll';
 import { Header, Wash, type HeaderProps } from './Header';
 import { KeyboardSafe } from './KeyboardSafe';
 import { useIsWide } from './use-is-wide';
@@ -34,12 +35,7 @@ export function Screen({
   const wide = useIsWide();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined && !wide;
   return (
-    <View
-      style={[
-        styles.screen,
-        { paddingBottom: aboveTabBar ? 0 : insets.bottom, paddingRight: insets.right },
-      ]}
-    >
+    <View style={[styles.screen, { paddingBottom: aboveTabBar ? 0 : insets.bottom }]}>
       <KeyboardSafe style={styles.fill}>
         {header.wash && <Wash />}
         <Header {...header} />
@@ -48,15 +44,14 @@ export function Screen({
           {ownScroll ? (
             children
           ) : (
-            <ScrollView
+            <FieldScroll
               ref={scrollRef}
               // A screen with nothing to focus must still scroll by keyboard.
               tabIndex={Platform.OS === 'web' ? 0 : undefined}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.column, styles.content, add && styles.clearOfAdd]}
             >
               {children}
-            </ScrollView>
+            </FieldScroll>
           )}
           {add && (
             <View style={[styles.column, styles.add]}>

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/tokens';
 import { Backdrop } from './Backdrop';
+import { FieldScroll } from './FieldScroll';
 import { KeyboardSafe } from './KeyboardSafe';
 import { usePresence } from './motion';
 import { Overlays } from './Overlays';
@@ -44,9 +45,7 @@ export function Sheet({ open, title, onClose, footer, children }: SheetProps): R
           <Text role="heading" variant="title" center style={styles.title}>
             {title}
           </Text>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardSafe>

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, scalable, size, typography } from '@/constants/tokens';
 import { haptics } from '@/device/haptics';
+import { useKeepInView } from './FieldScroll';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -34,6 +35,7 @@ export function Stepper({
   ref,
 }: StepperProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const keepInView = useKeepInView();
   function step(direction: 1 | -1): void {
     haptics.select();
     onStep(direction);
@@ -64,7 +66,10 @@ export function Stepper({
             keyboardAppearance="dark"
             maxFontSizeMultiplier={2}
             onChangeText={onType}
-            onFocus={() => setFocused(true)}
+            onFocus={() => {
+              setFocused(true);
+              keepInView();
+            }}
             onBlur={() => setFocused(false)}
             style={styles.value}
           />

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, radius, size, space, typography } from '@/constants/tokens';
 import { FieldError } from './FieldError';
+import { useKeepInView } from './FieldScroll';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -29,6 +30,7 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const keepInView = useKeepInView();
   return (
     <Stack>
       {!labelHidden && (
@@ -46,12 +48,14 @@ export function TextField({
           maxFontSizeMultiplier={2}
           onFocus={(event) => {
             setFocused(true);
+            keepInView();
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);
           }}
+          onLayout={() => focused && keepInView()}
           style={[styles.input, input.multiline && styles.multiline, style]}
           {...input}
         />

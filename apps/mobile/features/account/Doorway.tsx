@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FieldScroll } from '@/components/FieldScroll';
 import { Wash } from '@/components/Header';
 import { Icon } from '@/components/Icon';
 import { KeyboardSafe } from '@/components/KeyboardSafe';
@@ -23,8 +24,7 @@ export function Doorway({ children }: { children: ReactNode }): ReactElement {
   return (
     <KeyboardSafe style={styles.screen}>
       <Wash />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FieldScroll
         style={{ marginTop: top }}
         contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
       >
@@ -40,7 +40,7 @@ export function Doorway({ children }: { children: ReactNode }): ReactElement {
           </Text>
         </Stack>
         <Stack gap="md">{children}</Stack>
-      </ScrollView>
+      </FieldScroll>
     </KeyboardSafe>
   );
 }
