@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { colors, radius, space } from '@/constants/tokens';
 import { Backdrop } from './Backdrop';
@@ -21,6 +21,8 @@ const useAsked = create<{ question?: Question; answer?: (yes: boolean) => void }
 /** Asks, and resolves with whether the user said yes. `Alert.alert` does nothing on the web. */
 export function confirm(question: Question): Promise<boolean> {
   useAsked.getState().answer?.(false);
+  // A phone's keyboard would stay up, over the answers.
+  if (Platform.OS !== 'web') Keyboard.dismiss();
   return new Promise((resolve) => {
     function answer(yes: boolean): void {
       useAsked.setState({}, true);
