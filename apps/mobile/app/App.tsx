@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { GestureRoot } from '@/components/GestureRoot';
@@ -47,9 +47,11 @@ export function App(): ReactElement {
     <GestureRoot style={styles.app}>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        <ErrorBoundary>
-          <Root />
-        </ErrorBoundary>
+        <SafeAreaView edges={['left', 'right']} style={styles.app}>
+          <ErrorBoundary>
+            <Root />
+          </ErrorBoundary>
+        </SafeAreaView>
         <Overlays />
       </SafeAreaProvider>
     </GestureRoot>

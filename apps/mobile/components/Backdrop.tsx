@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/tokens';
 import { GestureRoot } from './GestureRoot';
 
@@ -13,15 +14,18 @@ interface BackdropProps {
 
 /** Dims the app behind a sheet, a dialog or the drawer, and holds the focus inside. */
 export function Backdrop({ label, onDismiss, opacity, children }: BackdropProps): ReactElement {
+  const { left, right } = useSafeAreaInsets();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // Without this an iPhone turns upright whenever one opens.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
       onRequestClose={onDismiss}
     >
-      <GestureRoot style={styles.fill}>
+      <GestureRoot style={[styles.fill, { paddingLeft: left, paddingRight: right }]}>
         <Animated.View
           aria-hidden
           style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}
