@@ -1,13 +1,11 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
+import { database, durably } from './database.web';
 import type { Files } from './files';
 
 const DOWNLOAD_START_MS = 60_000;
 
-// The store of `storage.web.ts`, so that removing a user's keys removes the files too.
-const database = createStore('habit-dashboard', 'values');
-
 // Bytes, because Safari's private windows can't store a Blob.
-const write: Files['write'] = (path, bytes) => set(path, bytes, database);
+const write: Files['write'] = (path, bytes) => set(path, bytes, durably);
 
 async function read(path: string): Promise<Blob | undefined> {
   const bytes = await get<ArrayBuffer>(path, database);
@@ -24,7 +22,7 @@ export const files: Files = {
     const uri = URL.createObjectURL(blob);
     return { uri, close: () => URL.revokeObjectURL(uri) };
   },
-  remove: (path) => del(path, database),
+  remove: (path) => del(path, durably),
   removeLeftovers: async () => undefined,
   async offer(name, type, bytes) {
     const href = URL.createObjectURL(new Blob([bytes], { type }));

@@ -1,15 +1,8 @@
-import { createStore, delMany, get, keys, set, update, type UseStore } from 'idb-keyval';
+import { delMany, get, keys, set, update } from 'idb-keyval';
 import type { Storage } from '@/data/storage';
+import { database, durably } from './database.web';
 
-// IndexedDB, because AsyncStorage on the web is localStorage, which ends at 5 MB.
-const database = createStore('habit-dashboard', 'values');
 const otherTabs = new BroadcastChannel('habit-dashboard');
-
-/** Left to itself, a browser reports a write as done before it has reached the disk. */
-const durably: UseStore = (mode, work) =>
-  database('readonly', ({ name, transaction }) =>
-    work(transaction.db.transaction(name, mode, { durability: 'strict' }).objectStore(name)),
-  );
 
 // Browsers offer this only on secure pages. Without it they may evict the data under pressure.
 void navigator.storage?.persist();
@@ -21,6 +14,7 @@ async function blankIfLost(key: string, error: unknown): Promise<string> {
   return '';
 }
 
+/** IndexedDB, because AsyncStorage on the web is localStorage, which ends at 5 MB. */
 export const storage: Storage = {
   get: (key) =>
     get<string>(key, database).then(
