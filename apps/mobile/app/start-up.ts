@@ -9,6 +9,7 @@ import { followConnectivity } from '@/device/connectivity';
 import { loadFonts } from '@/device/fonts';
 import { followReleases } from '@/device/release';
 import { storage } from '@/device/storage';
+import { restartOnZoneChange } from '@/device/time-zone';
 import { startTranslations } from '@/locales';
 
 const UNREADABLE_SESSION = `session${SET_ASIDE}`;
@@ -27,6 +28,7 @@ export async function startUp(): Promise<void> {
   startTranslations();
   connectApi();
   followClock();
+  restartOnZoneChange();
   followConnectivity();
   followReducedMotion();
   followReleases();

@@ -1,6 +1,7 @@
 import { pull, push } from '@habit/contract/client';
 import type { PullPage, PushResult } from '@habit/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { deviceTimeZone } from '@/device/time-zone';
 import { updateUser } from '../session';
 import type { RecordStore } from '../store/record-store';
 import { unsentEntries } from '../store/selectors';
@@ -10,9 +11,8 @@ import { syncOnce, type SyncApi } from './sync-pass';
 function serverApi(signal: AbortSignal): SyncApi {
   return {
     async pull(cursor) {
-      const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
       // The contract leaves a record's shape to its kind.
-      const page = (await pull({ cursor, timezone: timeZone }, { signal })) as PullPage;
+      const page = (await pull({ cursor, timezone: deviceTimeZone() }, { signal })) as PullPage;
       await updateUser(page.user);
       return page;
     },
