@@ -10,6 +10,7 @@ import { loadFonts } from '@/device/fonts';
 import { followReleases } from '@/device/release';
 import { storage } from '@/device/storage';
 import { restartOnZoneChange } from '@/device/time-zone';
+import { removeLeftoverFiles } from '@/features/goals/leftover-files';
 import { startTranslations } from '@/locales';
 
 const UNREADABLE_SESSION = `session${SET_ASIDE}`;
@@ -33,4 +34,6 @@ export async function startUp(): Promise<void> {
   followReducedMotion();
   followReleases();
   await Promise.all([session, loadFonts()]);
+  // The app may have been killed during a sign-out.
+  removeLeftoverFiles();
 }

@@ -13,7 +13,6 @@ import { imageFile, keepPicked } from './kept-images';
 import { useImageUploads } from './use-image-uploads';
 import { countWaitingImages, uploadWaitingImages } from './waiting-images';
 
-jest.mock('@/device/ReminderScheduler', () => ({}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),

@@ -1,20 +1,12 @@
 import { isAxiosError } from 'axios';
 import { useEffect } from 'react';
 import { useMemberData } from '@/data/member-context';
-import { followDisk } from '@/data/session';
 import type { SyncScheduler } from '@/data/sync/scheduler';
-import { files } from '@/device/files';
 import { followKeptImages } from './kept-images';
+import { removeLeftoverFiles } from './leftover-files';
 import { exchangeImages } from './waiting-images';
 
 const RETRY_MS = 30_000;
-
-/** Waits for a sign-out that is under way: the files go only if the records did. */
-function removeLeftovers(): void {
-  followDisk()
-    .then(files.removeLeftovers)
-    .catch((error: unknown) => console.warn('Old files were not removed', error));
-}
 
 /** Images follow each sync, since the server takes one only for a goal that it has. */
 function followSync(userId: string, sync: SyncScheduler): () => void {
@@ -37,8 +29,5 @@ export function useImageUploads(): void {
   const { store, sync } = useMemberData();
   useEffect(() => followKeptImages(store.userId), [store]);
   useEffect(() => followSync(store.userId, sync), [store, sync]);
-  useEffect(() => {
-    removeLeftovers();
-    return removeLeftovers;
-  }, []);
+  useEffect(() => removeLeftoverFiles, []);
 }
