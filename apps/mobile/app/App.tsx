@@ -9,6 +9,7 @@ import { GestureRoot } from '@/components/GestureRoot';
 import { Overlays } from '@/components/Overlays';
 import { colors } from '@/constants/tokens';
 import { useSession } from '@/data/session';
+import { hideSplash } from '@/device/splash';
 import { MemberApp } from './MemberApp';
 import { Shell } from './Shell';
 import { openSession, startUp } from './start-up';
@@ -21,13 +22,15 @@ function Root(): ReactElement | null {
   const [outcome, setOutcome] = useState<'opened' | 'failed'>();
   const store = useSession((session) => session.store);
   useEffect(() => {
-    attempt.then(
-      () => setOutcome('opened'),
-      (error: unknown) => {
-        console.warn('The stored data did not open', error);
-        setOutcome('failed');
-      },
-    );
+    void attempt
+      .then(
+        () => setOutcome('opened'),
+        (error: unknown) => {
+          console.warn('The stored data did not open', error);
+          setOutcome('failed');
+        },
+      )
+      .then(hideSplash);
   }, [attempt]);
   if (!outcome) return null;
   if (outcome === 'failed')

@@ -8,6 +8,7 @@ import { followClock } from '@/data/today';
 import { followConnectivity } from '@/device/connectivity';
 import { loadFonts } from '@/device/fonts';
 import { followReleases } from '@/device/release';
+import { holdSplash } from '@/device/splash';
 import { storage } from '@/device/storage';
 import { restartOnZoneChange } from '@/device/time-zone';
 import { removeLeftoverFiles } from '@/features/goals/leftover-files';
@@ -25,6 +26,7 @@ export async function openSession(): Promise<void> {
 
 /** Connects the app to the device, and resolves when the first screen can be drawn. */
 export async function startUp(): Promise<void> {
+  void holdSplash();
   const session = openSession();
   startTranslations();
   connectApi();
