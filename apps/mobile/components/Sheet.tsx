@@ -29,7 +29,7 @@ export function Sheet({ open, title, onClose, footer, children }: SheetProps): R
     outputRange: [wide ? 24 : 320, 0],
   });
   return (
-    <Backdrop label={title} onDismiss={onClose} opacity={progress}>
+    <Backdrop label={title} onDismiss={() => open && onClose()} opacity={progress}>
       <KeyboardSafe
         style={[styles.place, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
       >
