@@ -6,6 +6,7 @@ import { colors, radius, size, space } from '@/constants/tokens';
 import { Button } from './Button';
 import { describeError } from './describe-error';
 import { Text } from './Text';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 const SHOWN_MS = 5000;
 /** Clear of the tab bar, a footer and the add button. */
@@ -32,6 +33,7 @@ export function toastError(error: unknown): void {
 export function Toast(): ReactElement | null {
   const { message } = useMessage();
   const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
   useEffect(() => {
     const timer = message && setTimeout(dismiss, SHOWN_MS);
     return () => clearTimeout(timer);
@@ -43,7 +45,7 @@ export function Toast(): ReactElement | null {
     action?.onPress();
   }
   return (
-    <View style={[styles.place, { bottom: bottom + LIFT }]}>
+    <View style={[styles.place, { bottom: bottom + keyboard + LIFT }]}>
       <View role="alert" style={[styles.toast, !action && styles.untouchable]}>
         <Text variant="control" style={styles.text}>
           {text}
