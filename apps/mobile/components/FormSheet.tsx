@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { haptics } from '@/device/haptics';
-import { confirm } from './Dialog';
+import { confirmDiscard } from './confirm-discard';
 import { FieldError } from './FieldError';
 import { FooterButtons } from './FooterButtons';
 import { Sheet, type SheetProps } from './Sheet';
@@ -29,7 +28,6 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   onClose,
   ...sheet
 }: FormSheetProps<Input, Output>): ReactElement {
-  const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
   const { submit, busy, failure, failures } = useSubmit(form, async (values) => {
     await onSave(values);
@@ -38,16 +36,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   });
 
   async function cancel(): Promise<void> {
-    if (
-      !isDirty ||
-      (await confirm({
-        title: t('discardTitle'),
-        message: t('discardMessage'),
-        action: t('discard'),
-        cancel: t('keepEditing'),
-      }))
-    )
-      onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   const footer = (

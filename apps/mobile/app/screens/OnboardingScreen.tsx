@@ -1,6 +1,8 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { confirmDiscard } from '@/components/confirm-discard';
 import { FieldError } from '@/components/FieldError';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
@@ -17,6 +19,10 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const onboarding = useOnboarding();
   const fromHome = navigation.canGoBack();
   const done = useActiveAreas().length > 0;
+
+  usePreventRemove(fromHome && onboarding.changed && !done, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
 
   // Whether the areas were saved here or have just synced. A new account moves on by itself.
   useEffect(() => {

@@ -21,6 +21,7 @@ export interface Onboarding {
   control: Control<{ offers: Offer[] }, unknown, OnboardingChoices>;
   offers: Offer[];
   chosen: Offer[];
+  changed: boolean;
   saving: boolean;
   /** Why the last try didn't save. It goes with the next change. */
   failure: string | undefined;
@@ -41,7 +42,7 @@ export function useOnboarding(): Onboarding {
   });
   const { control } = form;
   const offers = useWatch({ control, name: 'offers' });
-  const { isSubmitting, isSubmitted } = useFormState({ control });
+  const { isDirty, isSubmitting, isSubmitted } = useFormState({ control });
   const [failed, setFailed] = useState<{ offers: Offer[]; message: string }>();
   const chosen = offers.filter((offer) => offer.chosen);
 
@@ -70,6 +71,7 @@ export function useOnboarding(): Onboarding {
     control,
     offers,
     chosen,
+    changed: isDirty,
     saving: isSubmitting,
     failure: failed?.offers === offers ? failed.message : undefined,
     ifRoom: (action) => (chosen.length < limit ? action() : toast(t('onboarding.full', { limit }))),
@@ -77,7 +79,7 @@ export function useOnboarding(): Onboarding {
       const next = areaId
         ? offers.map((offer) => (offer.areaId === areaId ? { ...offer, ...values } : offer))
         : [...offers, { ...values, areaId: newId(), chosen: true }];
-      form.setValue('offers', next);
+      form.setValue('offers', next, { shouldDirty: true });
       if (isSubmitted) void form.trigger();
     },
     save: form.handleSubmit(write, refuse),
