@@ -5,7 +5,8 @@ import { countWaitingImages, uploadWaitingImages } from '@/features/goals/waitin
 
 const LAST_SYNC_MS = 8000;
 
-async function countSendable(store: RecordStore): Promise<number> {
+/** How many changes and images the server doesn't have yet. */
+export async function countSendable(store: RecordStore): Promise<number> {
   await store.loadHistory();
   return unsentEntries(store.state.getState()).length + (await countWaitingImages(store.userId));
 }
@@ -17,5 +18,8 @@ export async function settleUnsentWork({ store, sync }: MemberData): Promise<num
     const sent = Promise.allSettled([sync.syncNow().then(() => uploadWaitingImages(store.userId))]);
     await Promise.race([sent, new Promise((resolve) => setTimeout(resolve, LAST_SYNC_MS))]);
   }
-  return (await countSendable(store)) + Object.keys(store.drafts.state.getState()).length;
+  const drafts = Object.keys(store.drafts.state.getState());
+  // A damaged value may hold unsent entries, which can still be saved as text.
+  const { unreadable } = store.state.getState();
+  return (await countSendable(store)) + drafts.length + unreadable.length;
 }

@@ -11,11 +11,11 @@ import { Row } from '@/components/Row';
 import { colors } from '@/constants/tokens';
 import { isUnreachable } from '@/data/api-errors';
 import { useMemberData, type MemberData } from '@/data/member-context';
-import { unsentEntries } from '@/data/store/selectors';
 import { useToday } from '@/data/today';
 import { downloadBytes } from '@/data/transfers';
 import { files } from '@/device/files';
-import { countWaitingImages, uploadWaitingImages } from '@/features/goals/waiting-images';
+import { countSendable } from '@/features/account/unsent-work';
+import { uploadWaitingImages } from '@/features/goals/waiting-images';
 
 const FORMATS = {
   json: {
@@ -31,7 +31,7 @@ const FORMATS = {
 async function sendUnsent({ store, sync }: MemberData): Promise<number> {
   // Whatever stops an upload, the count says what the export would lack.
   if (await sync.syncNow()) await Promise.allSettled([uploadWaitingImages(store.userId)]);
-  return unsentEntries(store.state.getState()).length + (await countWaitingImages(store.userId));
+  return countSendable(store);
 }
 
 export function ExportRow({ format }: { format: keyof typeof FORMATS }): ReactElement {
