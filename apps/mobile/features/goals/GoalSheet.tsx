@@ -1,6 +1,6 @@
 import { goalSchema, toStamp, type Goal } from '@habit/core';
 import { useState, type ReactElement } from 'react';
-import { useController, useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { FormField, useSchemaForm } from '@/components/form';
@@ -9,9 +9,9 @@ import { Row } from '@/components/Row';
 import { SheetActions } from '@/components/SheetActions';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Tag } from '@/components/Tag';
-import { toastError } from '@/components/Toast';
 import { useDeleteRecord } from '@/components/use-delete-record';
 import type { EditorProps } from '@/components/use-editor';
+import { useSheetAction } from '@/components/use-sheet-action';
 import { useIsPro } from '@/data/member';
 import { newId } from '@/data/new-id';
 import { useRecordStore } from '@/data/records';
@@ -37,7 +37,6 @@ export function GoalSheet({ item: goal, open, onClose }: EditorProps<Goal>): Rea
     why: goal?.why ?? '',
     pinned: goal?.pinned ?? false,
   });
-  const { isDirty } = useFormState({ control: form.control });
   const { field: pinned } = useController({ control: form.control, name: 'pinned' });
   const { field: image } = useController({ control: form.control, name: 'picked' });
 
@@ -51,15 +50,22 @@ export function GoalSheet({ item: goal, open, onClose }: EditorProps<Goal>): Rea
     });
   }
 
-  /** Leaving the sheet by another button than Save keeps what was typed too. */
-  const saveThen = (next: () => unknown): (() => void) =>
-    form.handleSubmit((values) => save(values).then(onClose).then(next).catch(toastError));
-
-  function showPro(): void {
-    if (isDirty) return saveThen(openPaywall)();
-    onClose();
-    openPaywall();
-  }
+  const toggle = useSheetAction(
+    form,
+    async (changed) => {
+      if (changed) await save(changed);
+      if (goal) await toggleGoal(goal);
+    },
+    onClose,
+  );
+  const showPro = useSheetAction(
+    form,
+    async (changed) => changed && save(changed),
+    () => {
+      onClose();
+      openPaywall();
+    },
+  );
 
   return (
     <FormSheet
@@ -109,7 +115,7 @@ export function GoalSheet({ item: goal, open, onClose }: EditorProps<Goal>): Rea
           other={{
             label: t(`toggle.${goal.status}`),
             icon: goal.status === 'active' ? 'check' : 'rotate-ccw',
-            onPress: saveThen(() => toggleGoal(goal)),
+            onPress: toggle,
           }}
           onDelete={() => deleteGoal(id, goal.title)}
           onClose={onClose}
