@@ -3,7 +3,7 @@ import type { Storage } from './storage';
 /** Each step takes a value, with its key, from the version at its index plus one to the next. */
 const MIGRATIONS: ((value: unknown, key: string) => unknown)[] = [];
 
-export const FORMAT_VERSION = MIGRATIONS.length + 1;
+const FORMAT_VERSION = MIGRATIONS.length + 1;
 
 /** The text of a value that can't be read is kept under its key with this added. */
 export const SET_ASIDE = '#unreadable';

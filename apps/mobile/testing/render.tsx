@@ -22,7 +22,7 @@ export interface Account {
 }
 
 /** Signs in to a new account, whose real record store is on AsyncStorage's stand-in. */
-export async function signIn({ records = [], user }: Account = {}): Promise<RecordStore> {
+async function signIn({ records = [], user }: Account = {}): Promise<RecordStore> {
   await beginSession({
     id: newId(),
     email: 'member@example.com',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Inline } from '@/components/Stack';
+import { toastError } from '@/components/Toast';
 import { serverUrl } from '@/device/server-url';
 
 const PAGES = ['terms', 'privacy'] as const;
@@ -17,7 +18,7 @@ export function LegalLinks(): ReactElement {
           compact
           variant="link"
           label={t(`legal.${page}`)}
-          onPress={() => void Linking.openURL(`${serverUrl}/${page}`)}
+          onPress={() => Linking.openURL(`${serverUrl}/${page}`).catch(toastError)}
         />
       ))}
     </Inline>

@@ -3,7 +3,6 @@ export const common = {
   back: 'Back',
   menu: 'Menu',
   cancel: 'Cancel',
-  close: 'Close',
   save: 'Save',
   delete: 'Delete',
   deleteTitle: 'Delete “{{name}}”?',
