@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { useSession } from '@/data/session';
+import { useBackButton } from '@/device/back-button';
 import { Doorway } from '@/features/account/Doorway';
 import { AskForMailStep, EnterCodeStep } from '@/features/account/MailSteps';
 import { PasswordStep } from '@/features/account/PasswordStep';
@@ -15,6 +17,8 @@ export function WelcomeScreen(): ReactElement {
     email: (ending?.reason === 'expired' && ending.email) || '',
   });
   const props: StepProps = { email, goTo: (next, typed) => setPlace({ step: next, email: typed }) };
+  const canStepBack = useIsFocused() && step !== 'signIn';
+  useBackButton(canStepBack ? () => props.goTo('signIn', email) : undefined);
   return (
     <Doorway>
       {ending && step === 'signIn' && (
