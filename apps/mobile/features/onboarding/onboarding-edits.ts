@@ -3,9 +3,6 @@ import { RESTORED } from '@habit/core/area-list';
 import type { OnboardingChoices } from '@habit/core/onboarding';
 import type { Edit } from '@/data/store/entry';
 
-/** Older than any real move, since the order merges apart from the rest and ignores `provisional`. */
-const NEVER_MOVED = '2000-01-01T00:00:00.000Z';
-
 /** The writes that make the chosen areas active, given the areas that this device knows. */
 export function onboardingEdits(
   { offers }: OnboardingChoices,
@@ -18,7 +15,7 @@ export function onboardingEdits(
     if (stored.has(id))
       return [{ kind: 'areas', id, fields, stamp: ['updatedAt', 'restoredAt', 'orderedAt'] }];
     // Another device may have this default already, and then its version stands.
-    const ifMissing = defaultAreaOf(id) && { provisional: true, orderedAt: NEVER_MOVED };
+    const ifMissing = defaultAreaOf(id) && { provisional: true };
     return [{ kind: 'areas', id, fields: { ...fields, ...ifMissing } }];
   });
 }
