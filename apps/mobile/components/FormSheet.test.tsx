@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { RulesScreen } from '@/app/screens/RulesScreen';
 import { renderWithStore } from '@/testing/render';
@@ -19,6 +19,6 @@ test('a second tap that lands beside a saved sheet asks nothing', async () => {
   await fireEventAsync.press(screen.getAllByRole('button', { name: 'Save' })[0]);
   await screen.findByText('No phone in bed');
 
-  await fireEventAsync(screen.UNSAFE_getAllByType(Modal)[0], 'requestClose');
-  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  await act(async () => void screen.UNSAFE_getAllByType(Modal)[0].props.onRequestClose());
+  expect(screen.queryAllByText('Discard your changes?').length).toBe(0);
 });
