@@ -44,7 +44,11 @@ export function HomeScreen(): ReactElement {
           <AdBanner />
         </>
       ) : (
-        <NoAreas />
+        <>
+          <SyncNotices />
+          <AccountNotices />
+          <NoAreas />
+        </>
       )}
     </Screen>
   );

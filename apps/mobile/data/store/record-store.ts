@@ -11,6 +11,7 @@ import type { Clock } from './unchecked-stamps';
 
 /** Home and the check-in look no further back than this. */
 const RECENT_DAYS = 31;
+const KEEP_SCORES_AFTER_MS = 300;
 
 export interface RecordState {
   buckets: Buckets;
@@ -74,6 +75,7 @@ export async function openRecordStore(
   const queue = createQueue();
   let closed = false;
   let clockOffset = 0;
+  let scoresTimer: ReturnType<typeof setTimeout> | undefined;
   let history: Promise<void> | undefined;
 
   const clock = (): Clock => ({ now: deviceNow() + clockOffset, offset: clockOffset });
@@ -91,11 +93,20 @@ export async function openRecordStore(
   });
   const drafts: Drafts = createDrafts(disk, inTurn);
 
+  /** The stored scores are only a copy, checked against the check-ins at each start, so nothing waits for them. */
+  function keepScoresSoon(): void {
+    clearTimeout(scoresTimer);
+    scoresTimer = setTimeout(
+      () => inBackground(inTurn(() => disk.writeScores(state.getState().scores))),
+      KEEP_SCORES_AFTER_MS,
+    );
+  }
+
   function show(buckets: Buckets): void {
-    state.setState((shown) => ({
-      buckets: { ...shown.buckets, ...buckets },
-      scores: scoresWith(shown.scores, buckets),
-    }));
+    const shown = state.getState();
+    const scores = scoresWith(shown.scores, buckets);
+    state.setState({ buckets: { ...shown.buckets, ...buckets }, scores });
+    if (scores !== shown.scores) keepScoresSoon();
   }
 
   function follow(position: SyncPosition): SyncPosition {
@@ -110,9 +121,6 @@ export async function openRecordStore(
     Object.fromEntries(
       await Promise.all(names.map(async (name) => [name, await disk.readBucket(name)])),
     );
-  /** The scores are only a copy, made again from the check-ins at each start, so nothing waits for this. */
-  const keepScores = (): void =>
-    inBackground(inTurn(() => disk.writeScores(state.getState().scores)));
 
   async function changeEntries(changes: EntryChange[]): Promise<void> {
     if (changes.length === 0) return;
@@ -130,7 +138,6 @@ export async function openRecordStore(
         show(written);
       }
     });
-    if (changes.some(({ kind }) => kind === 'checkIns')) keepScores();
   }
 
   async function loadHistory(): Promise<void> {
@@ -138,8 +145,7 @@ export async function openRecordStore(
     const older = await readBuckets((await disk.list()).buckets.filter((name) => !isShown(name)));
     // A month that was written to in the meantime is newer than what was read.
     show(Object.fromEntries(Object.entries(older).filter(([name]) => !isShown(name))));
-    state.setState(({ buckets }) => ({ historyLoaded: true, scores: scoresWith({}, buckets) }));
-    keepScores();
+    state.setState({ historyLoaded: true });
   }
 
   async function loadRecent(): Promise<void> {
@@ -194,6 +200,7 @@ export async function openRecordStore(
     },
     async close() {
       stopWatching();
+      clearTimeout(scoresTimer);
       await queue(async () => (closed = true));
     },
   };
