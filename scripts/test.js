@@ -8,6 +8,7 @@ run('prettier --check --log-level warn .');
 run('eslint --max-warnings 0 .');
 run('tsc -p .');
 run('tsc -p apps/mobile');
+run('tsc -p bench');
 run('vitest run');
 run('jest', { cwd: 'apps/mobile' });
 run('node scripts/check-phones.js');
