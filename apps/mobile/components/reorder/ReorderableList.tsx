@@ -1,5 +1,6 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import { create } from 'zustand';
 import type { List, ListProps } from './list-props';
 import { listStyles } from './list-styles';
 
@@ -20,16 +21,19 @@ function StillList<Item extends { id: string }>({
   );
 }
 
-// On the web the gesture and animation libraries are a download of their own, which can fail offline.
-const LoadedList = lazy<List>(() =>
-  import('./DraggableList').catch(() => ({ default: StillList })),
-) as List;
+const useLoaded = create<{ Rows: List }>(() => ({ Rows: StillList }));
+
+// On the web the gesture and animation libraries are a download of their own, which can fail
+// offline. `React.lazy` would never try again.
+function fetchDraggableList(): void {
+  void import('./DraggableList')
+    .catch(() => ({ default: StillList }))
+    .then(({ default: Rows }) => useLoaded.setState({ Rows }));
+}
 
 /** Scrolls by itself. Its rows can be dragged by a `DragHandle` once the code for that has loaded. */
 export function ReorderableList<Item extends { id: string }>(props: ListProps<Item>): ReactElement {
-  return (
-    <Suspense fallback={<StillList {...props} />}>
-      <LoadedList {...props} />
-    </Suspense>
-  );
+  const { Rows } = useLoaded();
+  useEffect(fetchDraggableList, []);
+  return <Rows {...props} />;
 }
