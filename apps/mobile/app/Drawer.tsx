@@ -12,6 +12,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsWide } from '@/components/use-is-wide';
 import { Wordmark } from '@/components/Wordmark';
 import { colors, radius, size, space } from '@/constants/tokens';
+import { useBrowserBack } from '@/device/leaving';
 import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
 import { DRAWER_ICONS, TAB_ICONS } from './menu';
 import { navigationRef } from './routes';
@@ -83,6 +84,7 @@ export function Drawer({ current }: { current: string | undefined }): ReactEleme
   const wide = useIsWide();
   const open = useDrawerOpen();
   const { present, progress } = usePresence(open);
+  useBrowserBack(open && !wide ? closeDrawer : undefined);
   if (wide)
     return (
       <View style={styles.panel}>

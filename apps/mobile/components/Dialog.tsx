@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { colors, radius, space } from '@/constants/tokens';
+import { useBrowserBack } from '@/device/leaving';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Inline } from './Stack';
@@ -35,6 +36,7 @@ export function confirm(question: Question): Promise<boolean> {
 export function Dialog(): ReactElement | null {
   const { t } = useTranslation();
   const { question, answer } = useAsked();
+  useBrowserBack(answer && (() => answer(false)));
   if (!question || !answer) return null;
   return (
     <Backdrop label={question.title} onDismiss={() => answer(false)}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { haptics } from '@/device/haptics';
+import { useAskBeforeUnload } from '@/device/leaving';
 import { confirmDiscard } from './confirm-discard';
 import { FieldError } from './FieldError';
 import { FooterButtons } from './FooterButtons';
@@ -29,6 +30,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   ...sheet
 }: FormSheetProps<Input, Output>): ReactElement {
   const { isDirty } = useFormState({ control: form.control });
+  useAskBeforeUnload(sheet.open && isDirty);
   const { submit, busy, failure, failures } = useSubmit(form, async (values) => {
     await onSave(values);
     haptics.success();

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/tokens';
+import { useBrowserBack } from '@/device/leaving';
 import { Backdrop } from './Backdrop';
 import { FieldScroll } from './FieldScroll';
 import { KeyboardSafe } from './KeyboardSafe';
@@ -9,6 +10,7 @@ import { usePresence } from './motion';
 import { Overlays } from './Overlays';
 import { Text } from './Text';
 import { useIsWide } from './use-is-wide';
+import { useSwipeDown } from './use-swipe-down';
 
 export interface SheetProps {
   open: boolean;
@@ -23,6 +25,8 @@ export function Sheet({ open, title, onClose, footer, children }: SheetProps): R
   const { present, progress } = usePresence(open);
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const swipe = useSwipeDown(onClose);
+  useBrowserBack(open ? onClose : undefined);
   if (!present) return null;
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -38,13 +42,15 @@ export function Sheet({ open, title, onClose, footer, children }: SheetProps): R
             styles.sheet,
             wide ? styles.card : { paddingBottom: insets.bottom },
             !open && styles.closing,
-            { opacity: progress, transform: [{ translateY }] },
+            { opacity: progress, transform: [{ translateY }, { translateY: swipe.offset }] },
           ]}
         >
-          {!wide && <View style={styles.handle} />}
-          <Text role="heading" variant="title" center style={styles.title}>
-            {title}
-          </Text>
+          <View {...(!wide && swipe.handlers)}>
+            {!wide && <View style={styles.handle} />}
+            <Text role="heading" variant="title" center selectable={false} style={styles.title}>
+              {title}
+            </Text>
+          </View>
           <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
