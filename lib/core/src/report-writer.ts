@@ -103,12 +103,14 @@ function keepingFinding({ each }: Keeping, verb: string, past: string): Finding 
     `You ${past} “${name}” on ${kept} of ${of} days.`;
   const best = each.find(({ kept, of }) => kept / of >= WELL_KEPT);
   const worst = each.filter(({ kept, of }) => kept / of < POORLY_KEPT).at(-1);
+  const advice = ({ name, kept, of }: Tally & { name: string }): string =>
+    kept === 0
+      ? `${verb} “${name}” once to get started, or make it smaller: it was missed on ${of === 1 ? 'its 1 day' : `all ${of} days`}.`
+      : `${verb} “${name}” more often than ${kept} ${kept === 1 ? 'day' : 'days'} in ${of}, or make it smaller.`;
   return {
     strength: best && claim(best),
     weakSpot: worst && claim(worst),
-    focus:
-      worst &&
-      `${verb} “${worst.name}” more often than ${worst.kept} days in ${worst.of}, or make it smaller.`,
+    focus: worst && advice(worst),
   };
 }
 

@@ -132,6 +132,18 @@ test('a report gives each claim its number, and at most three things to do', () 
   });
 });
 
+test('a rule or task that was missed every day gets a first step', () => {
+  const source = history(1, { noise: 0 });
+  for (const day of source.checkIns) {
+    day.rules = [{ ruleId: 'No phone', kept: false }];
+    source.completions.push({ date: day.date, taskId: 'Read', done: false });
+  }
+  expect(writeReport(reportFacts(WEEK, TODAY, source)).focus.slice(-2)).toEqual([
+    'Keep “No phone” once to get started, or make it smaller: it was missed on all 7 days.',
+    'Do “Read” once to get started, or make it smaller: it was missed on all 7 days.',
+  ]);
+});
+
 test('what has too few samples is left out', () => {
   const source = history(1, { noise: 0, shift: ({ date }) => (date < '2027-01-30' ? 2 : -5) });
   const lastDays = (count) => ({ ...source, checkIns: source.checkIns.slice(-count) });
