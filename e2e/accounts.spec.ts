@@ -133,9 +133,13 @@ test("an unconfirmed address goes to its owner's fresh account, and the old one 
   newDevice,
 }) => {
   const member = await device.start({ days: 3 });
-  await member.change({ emailConfirmed: false });
+  const daysAgo = (days) => server.stamp(-days * 86_400_000);
+  await member.change({ emailConfirmed: false, createdAt: daysAgo(8) });
   await device.comeToForeground();
   await expect(device.button(/Confirm in Settings/)).toBeVisible();
+  await member.change({ createdAt: daysAgo(11) });
+  await device.comeToForeground();
+  await expect(device.button(/Confirm in Settings/)).toBeHidden();
 
   const owner = await newDevice();
   const { code } = await askForMail(owner, server, member.email);

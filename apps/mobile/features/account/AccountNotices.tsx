@@ -8,13 +8,16 @@ import { useToday } from '@/data/today';
 
 /** A new member is left in peace until there are entries worth protecting. */
 const DAYS_BEFORE_REMINDER = 7;
+/** After these, only Settings says that the address is unconfirmed. */
+const REMINDER_DAYS = 3;
 
 export function AccountNotices(): ReactElement | null {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { email, emailConfirmed, createdAt } = useUser();
   const age = daysBetween(localDateOf(Date.parse(createdAt)), useToday());
-  if (email && (emailConfirmed || age < DAYS_BEFORE_REMINDER)) return null;
+  const due = age >= DAYS_BEFORE_REMINDER && age < DAYS_BEFORE_REMINDER + REMINDER_DAYS;
+  if (email && (emailConfirmed || !due)) return null;
   return (
     <Notice
       icon="mail"
