@@ -46,7 +46,7 @@ test('affirmations are added, edited, paused and deleted, offline too', async ({
   await expect(todays(device)).toContainText('I am calm');
 
   await todays(device).tap();
-  await page.getByRole('checkbox', { name: 'Active: I am calm' }).tap();
+  await page.getByRole('switch', { name: 'Active: I am calm' }).tap();
   await expect(device.button("I finish what I start Today's affirmation")).toBeVisible();
   await device.tap('I am calm Paused');
   await device.tap('Delete');

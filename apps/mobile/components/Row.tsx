@@ -21,6 +21,8 @@ export interface RowProps extends Pick<
   actions?: ReactNode;
   /** More under the title. */
   children?: ReactNode;
+  /** Across the whole row, under the title and the actions. */
+  footer?: ReactNode;
   /** For what is done, paused or archived. */
   dimmed?: boolean;
   onPress?: () => void;
@@ -34,6 +36,7 @@ export function Row({
   trailing,
   actions,
   children,
+  footer,
   dimmed,
   onPress,
   ...state
@@ -57,26 +60,29 @@ export function Row({
   );
   return (
     <View style={styles.row}>
-      {onPress ? (
-        <Touchable onPress={onPress} style={styles.body} pressedStyle={styles.pressed} {...state}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.body}>{content}</View>
-      )}
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      <View style={styles.line}>
+        {onPress ? (
+          <Touchable onPress={onPress} style={styles.body} pressedStyle={styles.pressed} {...state}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.body}>{content}</View>
+        )}
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
+      </View>
+      {footer}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
     borderRadius: radius.row,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  line: { flexGrow: 1, flexDirection: 'row' },
   body: {
     flex: 1,
     minHeight: size.row - 2,

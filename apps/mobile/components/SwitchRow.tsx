@@ -5,6 +5,14 @@ import { haptics } from '@/device/haptics';
 import type { CheckedProps } from './CheckRow';
 import { Row, type RowProps } from './Row';
 
+export function SwitchMark({ checked }: { checked: boolean }): ReactElement {
+  return (
+    <View style={[styles.track, checked && styles.on]}>
+      <View style={styles.knob} />
+    </View>
+  );
+}
+
 /** A setting that is on or off. The whole row is the switch. */
 export function SwitchRow({
   checked,
@@ -15,11 +23,7 @@ export function SwitchRow({
     haptics.select();
     onChange(!checked);
   }
-  const knob = (
-    <View style={[styles.track, checked && styles.on]}>
-      <View style={styles.knob} />
-    </View>
-  );
+  const knob = <SwitchMark checked={checked} />;
   return <Row role="switch" aria-checked={checked} onPress={toggle} trailing={knob} {...row} />;
 }
 

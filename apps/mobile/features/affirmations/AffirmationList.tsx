@@ -3,14 +3,15 @@ import { affirmationFor } from '@habit/core/daily-affirmation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CheckMark } from '@/components/CheckRow';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { SwitchMark } from '@/components/SwitchRow';
 import { toastError } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
 import { useDeleteRecord } from '@/components/use-delete-record';
+import { space } from '@/constants/tokens';
 import { useRecords, useRecordStore } from '@/data/records';
 import { useToday } from '@/data/today';
 import { haptics } from '@/device/haptics';
@@ -49,13 +50,13 @@ export function AffirmationList({
             onPress={() => onEdit(each)}
             actions={
               <Touchable
-                role="checkbox"
+                role="switch"
                 aria-checked={each.active}
                 aria-label={t('activeNamed', { text: each.text })}
                 onPress={() => toggle(each)}
                 style={styles.toggle}
               >
-                <CheckMark checked={each.active} />
+                <SwitchMark checked={each.active} />
               </Touchable>
             }
           />
@@ -65,4 +66,4 @@ export function AffirmationList({
   );
 }
 
-const styles = StyleSheet.create({ toggle: { alignItems: 'center' } });
+const styles = StyleSheet.create({ toggle: { alignItems: 'center', paddingHorizontal: space.sm } });

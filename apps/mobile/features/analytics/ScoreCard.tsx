@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { useMeasuredWidth } from '@/components/use-measured-width';
 import { colors, radius } from '@/constants/tokens';
 import { dateText, scoreText } from '@/locales/format';
-import { CHART_HEIGHT } from './line-layout';
+import { CHART_HEIGHT, fromFirstCheckIn } from './line-layout';
 import { ScoreLine } from './ScoreLine';
 import type { ScoresProps } from './scores-props';
 
@@ -40,7 +40,11 @@ export function ScoreCard({ history, range, span }: ScoresProps): ReactElement {
     <Card title={t('score.title')}>
       <View accessible role="img" aria-label={spoken} onLayout={onLayout} style={styles.chart}>
         {width !== undefined && (
-          <ScoreLine frame={{ range, span, width }} checkIns={shown} trend={trend} />
+          <ScoreLine
+            frame={fromFirstCheckIn({ range, span, width }, history[0]!.date)}
+            checkIns={shown}
+            trend={trend}
+          />
         )}
       </View>
       {trend && (

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type LocalDate } from '@habit/core';
-import { RANGE_DAYS, type DayScore, type Range, type Span } from '@habit/core/analytics';
+import { type DayScore, type Range, type Span } from '@habit/core/analytics';
 
 export const CHART_HEIGHT = 190;
 export const LABEL_SIZE = 11;
@@ -7,6 +7,8 @@ export const LABEL_SIZE = 11;
 export const PLOT = { left: 28, top: 22, bottom: CHART_HEIGHT - 26 };
 /** The room for the widest date label of each range. Labels keep their size when text grows. */
 export const LABEL_WIDTH: Record<Range, number> = { week: 30, month: 50, year: 34 };
+const SHORTEST_AXIS_DAYS = 6;
+const MONTH_NAMES_FROM_DAYS = 90;
 
 export interface Point extends DayScore {
   /** Days since the span's first date. */
@@ -27,10 +29,22 @@ export function yOf(score: number): number {
   return toTenth(PLOT.bottom - (score / 100) * (PLOT.bottom - PLOT.top));
 }
 
-function xOf(day: number, { range, width }: Frame): number {
+/** A year's axis starts at the member's first check-in. While it is short, it is labelled as a month's is. */
+export function fromFirstCheckIn(frame: Frame, first: LocalDate): Frame {
+  const { range, span } = frame;
+  if (range !== 'year' || first <= span.from) return frame;
+  const days = Math.max(daysBetween(first, span.to), SHORTEST_AXIS_DAYS);
+  return {
+    ...frame,
+    range: days < MONTH_NAMES_FROM_DAYS ? 'month' : 'year',
+    span: { ...span, from: addDays(span.to, -days) },
+  };
+}
+
+function xOf(day: number, { range, span, width }: Frame): number {
   const inset = range === 'week' ? LABEL_WIDTH.week / 2 : 4;
   const left = PLOT.left + inset;
-  return toTenth(left + (day / (RANGE_DAYS[range] - 1)) * (width - inset - left));
+  return toTenth(left + (day / daysBetween(span.from, span.to)) * (width - inset - left));
 }
 
 export function pointsOf(checkIns: readonly DayScore[], frame: Frame): Point[] {

@@ -25,7 +25,7 @@ export function WeekBars({ days, target, height, barWidth }: WeekBarsProps): Rea
               width: barWidth,
               height: level(scored?.score ?? 0),
               borderRadius: height / 12,
-              backgroundColor: !scored ? colors.border : reached ? colors.green : colors.orange,
+              backgroundColor: !scored ? colors.border : reached ? colors.green : colors.accent,
             }}
           />
           <View style={[styles.target, { bottom: level(scored?.target ?? target) - 1 }]} />

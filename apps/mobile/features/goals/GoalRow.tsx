@@ -1,7 +1,7 @@
 import type { Goal } from '@habit/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Row, type RowProps } from '@/components/Row';
 import { Inline, Stack } from '@/components/Stack';
 import { Tag } from '@/components/Tag';
@@ -18,16 +18,21 @@ interface GoalRowProps extends Pick<RowProps, 'actions' | 'onPress'> {
 export function GoalRow({ goal, tag, ...row }: GoalRowProps): ReactElement {
   const { t } = useTranslation('goals');
   const { uri, pickedAt, fault } = useVisionImage(goal.imagePath);
+  // The row's own button serves keyboards and screen readers.
+  const image = uri !== undefined && (
+    <Pressable accessible={false} tabIndex={-1} onPress={row.onPress} style={styles.image}>
+      <VisionImage uri={uri} />
+    </Pressable>
+  );
   return (
-    <Row title={goal.title} {...row}>
+    <Row title={goal.title} footer={image} {...row}>
       {goal.why !== '' && (
         <Text variant="caption" color={colors.textSoft} numberOfLines={3}>
           {goal.why}
         </Text>
       )}
-      {tag || uri || pickedAt || fault ? (
+      {tag || pickedAt || fault ? (
         <Stack style={styles.details}>
-          {uri !== undefined && <VisionImage uri={uri} />}
           {fault && (
             <Text role="alert" variant="caption" color={colors.orange}>
               {t('image.refused', { reason: t(`image.faults.${fault}`) })}
@@ -45,4 +50,7 @@ export function GoalRow({ goal, tag, ...row }: GoalRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ details: { paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  details: { paddingVertical: space.xs },
+  image: { alignItems: 'center', padding: 14, paddingTop: space.xs },
+});
