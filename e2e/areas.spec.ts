@@ -20,7 +20,9 @@ async function openAreas(device, setup = {}) {
 
 async function dragByRows(device, index, count) {
   const handle = device.page.getByTestId('drag-handle').nth(index);
-  await device.swipe(handle, { y: count * ((await handle.boundingBox()).height + 10) });
+  const y = count * ((await handle.boundingBox()).height + 10);
+  // A finger that lifts while moving is a fling to Chromium, which then swallows a quick next tap.
+  await device.swipe(handle, { y, restMs: 200 });
 }
 
 test('acceptance 1: keeping the defaults lists six areas with target 7 and weight 1', async ({

@@ -121,7 +121,7 @@ export class Device {
   }
 
   /** A real touch that goes down on the middle of something, moves, and lifts. */
-  async swipe(from: Locator, { x = 0, y = 0 }): Promise<void> {
+  async swipe(from: Locator, { x = 0, y = 0, restMs = 0 }): Promise<void> {
     const STEPS = 12;
     const box = (await from.boundingBox())!;
     const session = await this.page.context().newCDPSession(this.page);
@@ -138,6 +138,7 @@ export class Device {
       });
       await this.page.waitForTimeout(25);
     }
+    await this.page.waitForTimeout(restMs);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await session.detach();
   }
