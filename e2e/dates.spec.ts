@@ -61,8 +61,11 @@ test('cases 3 and 4: the night after a 23-hour day in Berlin', async ({ newDevic
   const device = await newDevice({ timezoneId: 'Europe/Berlin' });
   const { page } = device;
   await device.setTime('2027-03-29T00:30:00+02:00');
-  const member = await device.start();
+  const member = await device.start({ tasks: 1, days: 3, missed: 1 });
+  await expect(device.text("Yesterday's tasks")).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Read 20 pages' }).tap();
   await device.tap('Check in');
+  await expect(page.getByRole('checkbox', { name: 'Read 20 pages' })).toBeChecked();
   await expect(page.getByRole('radio', { name: 'Yesterday · Sun 28 Mar' })).toBeChecked();
   await device.scoreAll(5);
   await device.chooseMood('Good');

@@ -15,7 +15,7 @@ import { colors, radius, size, space } from '@/constants/tokens';
 import { useBrowserBack } from '@/device/leaving';
 import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
 import { DRAWER_ICONS, TAB_ICONS } from './menu';
-import { navigationRef } from './routes';
+import { navigationRef, useRouteName } from './routes';
 
 type Destination = keyof typeof TAB_ICONS | keyof typeof DRAWER_ICONS;
 
@@ -30,13 +30,8 @@ function goTo(name: Destination): void {
   if (!isTab(name)) navigationRef.navigate(name);
 }
 
-function Menu({
-  current,
-  withTabs,
-}: {
-  current: string | undefined;
-  withTabs: boolean;
-}): ReactElement {
+function Menu({ withTabs }: { withTabs: boolean }): ReactElement {
+  const current = useRouteName();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const entries = Object.entries({ ...(withTabs && TAB_ICONS), ...DRAWER_ICONS }) as [
@@ -79,7 +74,7 @@ function Menu({
 }
 
 /** Slides in over a phone's screen, and is a fixed sidebar on wide ones. */
-export function Drawer({ current }: { current: string | undefined }): ReactElement | null {
+export function Drawer(): ReactElement | null {
   const { t } = useTranslation();
   const wide = useIsWide();
   const open = useDrawerOpen();
@@ -88,7 +83,7 @@ export function Drawer({ current }: { current: string | undefined }): ReactEleme
   if (wide)
     return (
       <View style={styles.panel}>
-        <Menu current={current} withTabs />
+        <Menu withTabs />
       </View>
     );
   if (!present) return null;
@@ -99,7 +94,7 @@ export function Drawer({ current }: { current: string | undefined }): ReactEleme
         onAccessibilityEscape={closeDrawer}
         style={[styles.panel, { transform: [{ translateX }] }]}
       >
-        <Menu current={current} withTabs={false} />
+        <Menu withTabs={false} />
       </Animated.View>
     </Backdrop>
   );

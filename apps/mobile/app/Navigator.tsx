@@ -27,6 +27,9 @@ const Sync = later('SyncScreen');
 const Tasks = later('TasksScreen');
 const Welcome = later('WelcomeScreen');
 
+/** The swipe back on iOS would otherwise take a drag that starts on a slider's 0. */
+const CLEAR_OF_SLIDERS = { gestureResponseDistance: 20 };
+
 /** Where the app stands: nobody is signed in, a new account has no areas yet, or all is set up. */
 export type Stage = 'signedOut' | 'onboarding' | 'member';
 
@@ -39,7 +42,11 @@ export function Navigator({ stage }: { stage: Stage }): ReactElement {
       {stage === 'member' && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="CheckIn" getComponent={() => CheckInScreen} />
+          <Stack.Screen
+            name="CheckIn"
+            options={CLEAR_OF_SLIDERS}
+            getComponent={() => CheckInScreen}
+          />
           <Stack.Screen name="History" getComponent={() => HistoryScreen} />
           <Stack.Screen name="Day" component={Day} />
           <Stack.Screen name="Areas" component={Areas} />

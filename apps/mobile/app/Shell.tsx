@@ -1,13 +1,13 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/tokens';
 import { Drawer } from './Drawer';
 import { fetchLaterScreens } from './later';
 import { linking } from './linking';
 import { Navigator, type Stage } from './Navigator';
-import { navigationRef } from './routes';
+import { followRoute, navigationRef } from './routes';
 
 const AFTER_FIRST_PAINT_MS = 300;
 
@@ -19,8 +19,6 @@ const theme = {
 /** The screens with the drawer beside or over them. */
 export function Shell({ stage }: { stage: Stage }): ReactElement {
   const { t } = useTranslation();
-  const [current, setCurrent] = useState<string>();
-  const followRoute = (): void => setCurrent(navigationRef.getCurrentRoute()?.name);
   useEffect(() => {
     const timer = setTimeout(fetchLaterScreens, AFTER_FIRST_PAINT_MS);
     return () => clearTimeout(timer);
@@ -35,7 +33,7 @@ export function Shell({ stage }: { stage: Stage }): ReactElement {
       onStateChange={followRoute}
     >
       <View style={styles.shell}>
-        {stage === 'member' && <Drawer current={current} />}
+        {stage === 'member' && <Drawer />}
         <View role="main" style={styles.screens}>
           <Navigator stage={stage} />
         </View>
@@ -46,5 +44,7 @@ export function Shell({ stage }: { stage: Stage }): ReactElement {
 
 const styles = StyleSheet.create({
   shell: { flex: 1, flexDirection: 'row' },
-  screens: { flex: 1, overflow: 'hidden' },
+
+  // A stack as tall as the page restyles the whole document at each screen, for an address bar that never moves here.
+  screens: { flex: 1, overflow: 'hidden', marginBottom: Platform.OS === 'web' ? 1 : 0 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '@/components/Icon';
+import { isJustSaved } from '@/components/SavedTick';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsWide } from '@/components/use-is-wide';
@@ -35,7 +36,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             key={name}
             role="tab"
             aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => !isJustSaved() && navigation.navigate(name)}
             style={styles.tab}
           >
             <Icon name={TAB_ICONS[name]} size={21} color={color} />

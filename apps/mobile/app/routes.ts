@@ -1,6 +1,7 @@
 import type { LocalDate } from '@habit/core';
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import { create } from 'zustand';
 
 export type TabRoutes = { Home: undefined; Analytics: undefined; Community: undefined };
 
@@ -38,3 +39,10 @@ declare global {
 
 /** For navigating from outside a screen, such as from the drawer or a notification. */
 export const navigationRef = createNavigationContainerRef<Routes>();
+
+/** The name of the screen on show. It is kept outside React, so that it redraws no navigator. */
+export const useRouteName = create<string | undefined>(() => undefined);
+
+export function followRoute(): void {
+  useRouteName.setState(navigationRef.getCurrentRoute()?.name, true);
+}

@@ -7,12 +7,21 @@ import { Icon } from './Icon';
 import { glide, isMotionReduced, spring, useAnimatedNumber } from './motion';
 
 const HELD_MS = 250;
+const DOUBLE_TAP_MS = 350;
 const SIDE = 84;
 
 const useShown = create<boolean>(() => false);
 
+let savedAt = -Infinity;
+
+/** The tab bar takes the place of Save, where the second tap of a double tap would land. */
+export function isJustSaved(): boolean {
+  return performance.now() - savedAt < DOUBLE_TAP_MS;
+}
+
 /** Plays a tick over whatever is on screen. Nothing waits for it, and taps go through it. */
 export function showSavedTick(): void {
+  savedAt = performance.now();
   haptics.success();
   useShown.setState(!isMotionReduced());
 }

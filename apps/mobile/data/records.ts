@@ -13,7 +13,13 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useMemberData } from './member-context';
 import type { RecordState, RecordStore } from './store/record-store';
-import { datedRecords, liveRecord, liveRecords, recordsById } from './store/selectors';
+import {
+  liveRecord,
+  liveRecords,
+  monthsBetween,
+  recordsBetween,
+  recordsById,
+} from './store/selectors';
 
 /** For writing: `store.write({ kind, id, fields })`. */
 export function useRecordStore(): RecordStore {
@@ -41,7 +47,8 @@ export function useDatedRecords<K extends DatedKind>(
   from: LocalDate,
   to: LocalDate,
 ): RecordOf<K>[] {
-  return useRecordState(useShallow((state) => datedRecords(state, kind, from, to)));
+  const months = useRecordState(useShallow((state) => monthsBetween(state, kind, from, to)));
+  return recordsBetween(months, from, to);
 }
 
 export function useScores(): ScoresByDate {

@@ -2,6 +2,7 @@ import { isEditable } from '@habit/core';
 import { localDate } from '@habit/core/fields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/data/today';
@@ -10,10 +11,16 @@ import { dayText } from '@/locales/format';
 import type { ScreenProps } from '../routes';
 
 export function DayScreen({ route, navigation }: ScreenProps<'Day'>): ReactElement {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'common']);
   const today = useToday();
   // The date can come from a typed address.
-  const date = localDate.safeParse(route.params.date).data ?? today;
+  const date = localDate.safeParse(route.params.date).data;
+  if (!date)
+    return (
+      <Screen title={t('common:screens.History')}>
+        <EmptyState icon="calendar" title={t('noSuchDate')} />
+      </Screen>
+    );
   const edit = isEditable(date, today) && (
     <IconButton
       icon="edit-2"

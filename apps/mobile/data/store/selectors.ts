@@ -1,6 +1,5 @@
 import {
   isLive,
-  monthOf,
   oldestFirst,
   type AnyRecord,
   type DatedKind,
@@ -60,18 +59,38 @@ export function liveRecord<K extends Kind>(
   return record && isLive(record) ? (record as RecordOf<K>) : undefined;
 }
 
-/** Those from one date to another, both included, oldest first. */
-export function datedRecords<K extends DatedKind>(
+/** The months of a dated kind that hold the dates from one to another, oldest first. */
+export function monthsBetween<K extends DatedKind>(
   { buckets }: RecordState,
   kind: K,
   from: LocalDate,
   to: LocalDate,
-): RecordOf<K>[] {
+): Bucket<RecordOf<K>>[] {
+  const [first, last] = [bucketName(kind, from), bucketName(kind, to)];
   return Object.keys(buckets)
-    .filter((name) => name >= `${kind}/${monthOf(from)}` && name <= `${kind}/${monthOf(to)}`)
+    .filter((name) => name >= first && name <= last)
     .sort()
-    .flatMap((name) => liveByDate(buckets[name]) as RecordOf<DatedKind>[])
-    .filter(({ date }) => date >= from && date <= to) as RecordOf<K>[];
+    .map((name) => buckets[name] as Bucket<RecordOf<K>>);
+}
+
+/** The live records of those months from one date to another, both included, oldest first. */
+export function recordsBetween<R extends RecordOf<DatedKind>>(
+  months: Bucket<R>[],
+  from: LocalDate,
+  to: LocalDate,
+): R[] {
+  return months
+    .flatMap((month) => liveByDate(month) as R[])
+    .filter(({ date }) => date >= from && date <= to);
+}
+
+export function datedRecords<K extends DatedKind>(
+  state: RecordState,
+  kind: K,
+  from: LocalDate,
+  to: LocalDate,
+): RecordOf<K>[] {
+  return recordsBetween(monthsBetween(state, kind, from, to), from, to);
 }
 
 export interface UnsentEntry extends Entry {

@@ -1,4 +1,4 @@
-import { inAreaOrder, type Area, type CheckIn } from '@habit/core';
+import { inAreaOrder, TOP_SCORE, type Area, type CheckIn } from '@habit/core';
 import { areaAverages } from '@habit/core/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +7,6 @@ import { colors } from '@/constants/tokens';
 import { scoreText } from '@/locales/format';
 import { BarRow } from './BarRow';
 import { Footnote } from './Footnote';
-
-const TOP_SCORE = 10;
 
 interface AreasCardProps {
   checkIns: CheckIn[];

@@ -1,4 +1,4 @@
-import { defaultAreaOf, type AreaQuestion, type LocalDate } from '@habit/core';
+import { defaultAreaOf, TOP_SCORE, type AreaQuestion, type LocalDate } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -63,7 +63,7 @@ export function AreaSlider({
       <Slider
         label={name}
         min={0}
-        max={10}
+        max={TOP_SCORE}
         value={value}
         target={target}
         previous={previous}

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@habit/core';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError } from '@/components/describe-error';
@@ -9,8 +9,10 @@ import { FooterButtons } from '@/components/FooterButtons';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { toastError } from '@/components/Toast';
+import { useAfterFirstPaint } from '@/components/use-after-first-paint';
 import { useRecordStore } from '@/data/records';
 import { NoAreas } from '@/features/home/NoAreas';
+import { dateText } from '@/locales/format';
 import { AreasSection } from './AreasSection';
 import { findGap } from './find-gap';
 import { LiveScore } from './LiveScore';
@@ -23,6 +25,8 @@ import { TriggersSection } from './TriggersSection';
 import { currentDraft, useHasDraft } from './use-draft';
 import { useQuestions } from './use-questions';
 import { useScrollToPlace } from './use-scroll-to-place';
+
+const AREAS_IN_VIEW = 5;
 
 interface CheckInFormProps {
   date: LocalDate;
@@ -47,8 +51,10 @@ export function CheckInForm({
   const { scrollRef, contentRef, placeRef, scrollTo } = useScrollToPlace();
   const [failures, setFailures] = useState(0);
   const [diskFailure, setDiskFailure] = useState<string>();
-  const [saving, setSaving] = useState(false);
+  const saving = useRef(false);
   const required = failures > 0;
+  const whole = useAfterFirstPaint();
+  const title = t('titleOn', { day: dateText(date, 'day') });
 
   function scrollToGap(): boolean {
     const gap = findGap(currentDraft(store, date), questions.areas);
@@ -58,11 +64,12 @@ export function CheckInForm({
 
   function save(): void {
     if (scrollToGap()) return setFailures(failures + 1);
-    setSaving(true);
+    if (saving.current) return;
+    saving.current = true;
     saveCheckIn(store, date, currentDraft(store, date), questions).then(
       onSaved,
       (error: unknown) => {
-        setSaving(false);
+        saving.current = false;
         setDiskFailure(describeError(error));
         setFailures(failures + 1);
       },
@@ -85,7 +92,7 @@ export function CheckInForm({
 
   if (questions.areas.length === 0)
     return (
-      <Screen title={t('title')}>
+      <Screen title={title}>
         <NoAreas />
       </Screen>
     );
@@ -98,36 +105,39 @@ export function CheckInForm({
         onCancel={cancel}
         cancelLabel={hasDraft ? t('common:discard') : undefined}
         onSave={save}
-        busy={saving}
         failures={failures}
       />
     </>
   );
   return (
-    <Screen title={t('title')} footer={footer} scrollRef={scrollRef}>
+    <Screen title={title} footer={footer} scrollRef={scrollRef}>
       <View ref={contentRef} collapsable={false}>
         <Stack gap="xl">
           <Stack gap="lg">
             {dateSwitch}
             <AreasSection
               date={date}
-              areas={questions.areas}
+              areas={whole ? questions.areas : questions.areas.slice(0, AREAS_IN_VIEW)}
               required={required}
               placeRef={placeRef}
               onFilled={scrollToGap}
             />
           </Stack>
-          <View ref={placeRef('mood')} collapsable={false}>
-            <MoodSection date={date} required={required} />
-          </View>
-          <TasksSection date={date} tasks={questions.tasks} />
-          <RulesSection date={date} />
-          <TriggersSection date={date} />
-          {(['wins', 'mistakes'] as const).map((kind) => (
-            <View key={kind} ref={placeRef(kind)} collapsable={false}>
-              <NotesSection date={date} kind={kind} />
-            </View>
-          ))}
+          {whole && (
+            <>
+              <View ref={placeRef('mood')} collapsable={false}>
+                <MoodSection date={date} required={required} />
+              </View>
+              <TasksSection date={date} tasks={questions.tasks} />
+              <RulesSection date={date} />
+              <TriggersSection date={date} />
+              {(['wins', 'mistakes'] as const).map((kind) => (
+                <View key={kind} ref={placeRef(kind)} collapsable={false}>
+                  <NotesSection date={date} kind={kind} />
+                </View>
+              ))}
+            </>
+          )}
         </Stack>
       </View>
     </Screen>

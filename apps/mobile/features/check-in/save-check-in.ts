@@ -62,7 +62,7 @@ export async function saveCheckIn(
     ...completions,
     checkInEdit(store, date, fields),
   );
-  await store.drafts
+  store.drafts
     .put(date, undefined)
     .catch((error: unknown) => console.warn('A saved draft was not removed', error));
 }

@@ -1,7 +1,8 @@
 import { draftFrom, type Draft, type LocalDate } from '@habit/core';
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { toastError } from '@/components/Toast';
-import { useRecord, useRecordStore } from '@/data/records';
+import { useRecordStore } from '@/data/records';
 import type { RecordStore } from '@/data/store/record-store';
 import { liveRecord } from '@/data/store/selectors';
 
@@ -15,8 +16,12 @@ export function currentDraft(store: RecordStore, date: LocalDate): Draft {
 
 /** Reads one part of the answers, so that moving a slider draws nothing else again. */
 export function useAnswer<Value>(date: LocalDate, select: (draft: Draft) => Value): Value {
-  const untouched = draftFrom(useRecord('checkIns', date));
-  return useStore(useRecordStore().drafts.state, (drafts) => select(drafts[date] ?? untouched));
+  const store = useRecordStore();
+  function subscribe(changed: () => void): () => void {
+    const stops = [store.state.subscribe(changed), store.drafts.state.subscribe(changed)];
+    return () => stops.forEach((stop) => stop());
+  }
+  return useSyncExternalStore(subscribe, () => select(currentDraft(store, date)));
 }
 
 export function useChangeAnswers(

@@ -1,4 +1,4 @@
-import { explainScore, scoreChange, type CheckIn } from '@habit/core';
+import { explainScore, scoreChange, TOP_SCORE, type CheckIn } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -63,8 +63,8 @@ export function ScoreBreakdown({ checkIn }: { checkIn: CheckIn }): ReactElement 
             points={{ earned, lost }}
           />
           <Bar
-            share={score / 10}
-            mark={target / 10}
+            share={score / TOP_SCORE}
+            mark={target / TOP_SCORE}
             color={score >= target ? colors.green : colors.accent}
           />
         </Stack>

@@ -17,7 +17,8 @@ export function CheckInNotices(): ReactElement {
   const today = useToday();
   const yesterday = addDays(today, -1);
   const usual = useMainDate();
-  const repaired = streakToRepair(useScores(), today);
+  const scores = useScores();
+  const repaired = usual === yesterday ? null : streakToRepair(scores, today);
   const drafts = useStore(useRecordStore().drafts.state, useShallow(Object.keys));
   const leftBehind = drafts.filter((date) => date !== usual && !(repaired && date === yesterday));
   const open = (date: LocalDate) => () => navigation.navigate('CheckIn', { date });

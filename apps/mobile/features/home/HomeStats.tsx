@@ -1,5 +1,5 @@
 import { streaks, thirtyDayAverage } from '@habit/core';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatTiles } from '@/components/StatTiles';
 import { colors } from '@/constants/tokens';
@@ -9,7 +9,8 @@ import { scoreText } from '@/locales/format';
 
 export function HomeStats(): ReactElement {
   const { t } = useTranslation('home');
-  const scores = useScores();
+  // Ten years of dates are counted just after a new score is drawn, not before.
+  const scores = useDeferredValue(useScores());
   const today = useToday();
   const { current, best } = streaks(scores, today);
   return (

@@ -1,4 +1,4 @@
-import { scoreChange, thirtyDayAverage, type CheckIn } from '@habit/core';
+import { lastDates, scoreChange, thirtyDayAverage, type CheckIn } from '@habit/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { colors, radius, space } from '@/constants/tokens';
 import { useScores } from '@/data/records';
 import { useToday } from '@/data/today';
 import { changeText, scoreText } from '@/locales/format';
+import { useMainDate } from './use-main-date';
 import { useShownCheckIn } from './use-shown-check-in';
 
 const RING = 184;
@@ -20,8 +21,8 @@ function Comparison({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const { t } = useTranslation('home');
   const scores = useScores();
   const today = useToday();
-  const { [checkIn.date]: _, ...others } = scores;
-  const average = thirtyDayAverage(others, today) === null ? null : thirtyDayAverage(scores, today);
+  const hasOthers = lastDates(today, 30).some((date) => date !== checkIn.date && date in scores);
+  const average = hasOthers ? thirtyDayAverage(scores, today) : null;
   if (average === null)
     return (
       <Text variant="caption" color={colors.textSoft} center>
@@ -49,6 +50,7 @@ export function ScoreHero(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const checkIn = useShownCheckIn();
+  const date = useMainDate();
   if (!checkIn) {
     return (
       <Stack gap="lg" style={styles.hero}>
@@ -64,7 +66,7 @@ export function ScoreHero(): ReactElement {
           </Text>
         </ScoreRing>
         <Text variant="caption" color={colors.textSoft} center>
-          {t('invitation')}
+          {t(date === today ? 'invitation' : 'lateInvitation')}
         </Text>
       </Stack>
     );

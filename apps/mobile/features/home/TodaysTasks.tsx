@@ -1,4 +1,4 @@
-import { taskCompletionId, tasksOn } from '@habit/core';
+import { taskCompletionId } from '@habit/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,44 +7,48 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { toastError } from '@/components/Toast';
 import { colors } from '@/constants/tokens';
-import { useDatedRecords, useRecords, useRecordStore } from '@/data/records';
+import { useDatedRecords, useRecordStore } from '@/data/records';
 import { useToday } from '@/data/today';
 import { TaskCheck } from '@/features/check-in/TaskCheck';
+import { useQuestions } from '@/features/check-in/use-questions';
+import { useMainDate } from './use-main-date';
 
 export function TodaysTasks(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const store = useRecordStore();
+  // After midnight the button may still be for yesterday, and then so are the tasks.
+  const date = useMainDate();
   const today = useToday();
-  const rows = useDatedRecords('taskCompletions', today, today);
-  const tasks = tasksOn(today, useRecords('tasks'), rows, false);
+  const rows = useDatedRecords('taskCompletions', date, date);
+  const { tasks } = useQuestions(date, today);
   const done = tasks.filter(({ id }) => rows.some((row) => row.taskId === id && row.done)).length;
 
   function tick(taskId: string, isDone: boolean): void {
     store
       .write({
         kind: 'taskCompletions',
-        id: taskCompletionId(today, taskId),
+        id: taskCompletionId(date, taskId),
         fields: { done: isDone },
       })
       .catch(toastError);
     // The latest tick is the one meant, so an older one in an unsaved check-in gives way.
-    const draft = store.drafts.state.getState()[today];
+    const draft = store.drafts.state.getState()[date];
     if (draft && taskId in draft.tasks)
       store.drafts
-        .put(today, { ...draft, tasks: { ...draft.tasks, [taskId]: isDone } })
+        .put(date, { ...draft, tasks: { ...draft.tasks, [taskId]: isDone } })
         .catch(toastError);
   }
 
   return (
     <Section
-      title={t('tasks')}
+      title={t(date === today ? 'tasks' : 'yesterdaysTasks')}
       aside={tasks.length > 0 ? t('tasksDone', { done, count: tasks.length }) : undefined}
     >
       {tasks.map((task) => (
         <TaskCheck
           key={task.id}
-          date={today}
+          date={date}
           task={task}
           onChange={(isDone) => tick(task.id, isDone)}
         />

@@ -1,5 +1,5 @@
 export const checkIn = {
-  title: 'Check-in',
+  titleOn: 'Check-in · {{day}}',
   date: 'Date',
   dateOption: '{{name}} · {{date}}',
   closed: 'This day has closed, but you can still save what you began.',

@@ -7,6 +7,7 @@ export const history = {
   emptyMessage: 'Every day that you check in is kept here.',
   noMatch: 'Nothing found',
   noMatchMessage: 'No win or mistake has those words.',
+  noSuchDate: 'There is no such date',
   noCheckIn: 'Not checked in',
   noCheckInMessage: 'Only today and yesterday can be filled in.',
   edit: 'Edit check-in',

@@ -5,6 +5,7 @@ export const home = {
   change: '{{change}} against your 30-day average',
   level: 'Level with your 30-day average',
   first: 'Tap the score to see how it adds up',
+  lateInvitation: 'Still up? This check-in counts for yesterday.',
   invitation: 'How did today go? It takes half a minute.',
   focus: {
     tomorrow:
@@ -28,6 +29,7 @@ export const home = {
   draft: 'Your check-in for {{day}} was never saved.',
   draftAction: 'Finish it',
   tasks: "Today's tasks",
+  yesterdaysTasks: "Yesterday's tasks",
   tasksDone: '{{done}} of {{count}} done',
   noTasks: 'Nothing due today',
   noTasksHint: 'Set up tasks that repeat',

@@ -1,8 +1,7 @@
 import { entities, parseInput, type AnyRecord, type Change, type Kind } from '@habit/core';
 import { id } from '@habit/core/fields';
 import type { Context } from '../context';
-import { invalid } from '../http/errors';
-import { toPage } from '../http/page';
+import { badCursor, toPage } from '../http/page';
 import { recordSql } from './record-sql';
 
 const PAGE_SIZE = 200;
@@ -15,7 +14,7 @@ export async function listRecords(
   cursor: string | undefined,
 ): Promise<{ items: AnyRecord[]; nextCursor: string | null }> {
   if (cursor && !entities[kind].dated && !parseInput(id, cursor).ok) {
-    throw invalid({ message: 'cursor: Use the nextCursor of an earlier page' });
+    throw badCursor();
   }
   const rows = await database.query<Change>(
     `${recordSql[kind].select} and deleted_at is null ${cursor ? 'and id < $2' : ''} order by id desc limit ${PAGE_SIZE + 1}`,

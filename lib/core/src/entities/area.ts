@@ -4,6 +4,7 @@ import { problem } from '../problems';
 import { isLive, oldestFirst, synced } from './synced';
 
 export const WEIGHT_RANGE = { min: 0.1, max: 5 } as const;
+export const TOP_SCORE = 10;
 export const DEFAULT_TARGET = 7;
 export const DEFAULT_WEIGHT = 1;
 export const DEFAULT_AREA_EMOJI = '⭐';
@@ -32,7 +33,7 @@ function isWeight(value: number): boolean {
   );
 }
 
-export const target = wholeNumber(1, 10);
+export const target = wholeNumber(1, TOP_SCORE);
 
 export const weight = z
   .number()

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { hasNoRepeats, id, listOf, localDate, optionalText, wholeNumber } from '../fields';
 import { problem } from '../problems';
-import { target, weight } from './area';
+import { target, TOP_SCORE, weight } from './area';
 import { synced } from './synced';
 
 export const MAX_NOTES = 20;
@@ -17,7 +17,7 @@ export const notes = listOf(optionalText(MAX_NOTE_LENGTH), MAX_LIST_ITEMS)
 
 const areaScore = z.object({
   areaId: id,
-  score: wholeNumber(0, 10),
+  score: wholeNumber(0, TOP_SCORE),
   target,
   weight,
   counted: z.boolean().default(true).describe('False for an area removed after it was scored'),
