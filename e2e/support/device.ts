@@ -100,7 +100,8 @@ export class Device {
 
   async scoreAll(value: number): Promise<void> {
     const sliders = this.page.getByRole('slider');
-    await sliders.first().waitFor();
+    // The form's lower part is drawn a moment after its top.
+    await this.page.getByRole('radiogroup', { name: 'Mood' }).waitFor();
     for (const slider of await sliders.all())
       await slider.getByText(String(value), { exact: true }).tap();
   }

@@ -35,3 +35,19 @@ export async function fillDisk(page: Page): Promise<() => Promise<void>> {
   });
   return () => page.evaluate((put) => void (IDBObjectStore.prototype.put = put), put);
 }
+
+/** Stores values as the app does, on a page where the app has opened its database. */
+export function putStored(page: Page, values: Record<string, string>): Promise<void> {
+  return page.evaluate(
+    (values) =>
+      new Promise<void>((resolve) => {
+        indexedDB.open('habit-dashboard').onsuccess = ({ target }) => {
+          const writing = (target as IDBOpenDBRequest).result.transaction('values', 'readwrite');
+          for (const [key, text] of Object.entries(values))
+            writing.objectStore('values').put(text, key);
+          writing.oncomplete = () => resolve();
+        };
+      }),
+    values,
+  );
+}

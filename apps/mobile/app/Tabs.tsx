@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '@/components/Icon';
 import { isJustSaved } from '@/components/SavedTick';
@@ -15,7 +15,7 @@ import type { TabRoutes } from './routes';
 import { HomeScreen } from './screens/HomeScreen';
 
 // Off by default on the web, where a hidden tab would then still take the keyboard's focus.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
