@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.border,
   },
-  fill: { height: '100%', borderRadius: radius.round },
+  fill: { position: 'absolute', height: '100%', borderRadius: radius.round },
   mark: {
     position: 'absolute',
     width: 2,

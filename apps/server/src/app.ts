@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context';
@@ -25,7 +24,7 @@ export function createApp(context: Context, webDir: string): Express {
         },
       }),
     )
-    .use('/api', compression(), mountRoutes(context, allRoutes(context)), () => {
+    .use('/api', mountRoutes(context, allRoutes(context)), () => {
       throw notFound('There is no such route');
     })
     .use(serveLegalPages(context.config))

@@ -51,14 +51,19 @@ export function AreaSlider({
             )
           )}
         </View>
-        <Text
-          aria-hidden
-          variant="heading"
-          color={value === undefined ? colors.textMuted : reached ? colors.green : colors.text}
-          style={styles.value}
-        >
-          {value ?? '–'}
-        </Text>
+        <View aria-hidden>
+          {/* This holds the place, so that a new value lays out no other card again. */}
+          <Text variant="heading" style={styles.widest}>
+            00
+          </Text>
+          <Text
+            variant="heading"
+            color={value === undefined ? colors.textMuted : reached ? colors.green : colors.text}
+            style={styles.value}
+          >
+            {value ?? '–'}
+          </Text>
+        </View>
       </Inline>
       <Slider
         label={name}
@@ -84,5 +89,6 @@ const styles = StyleSheet.create({
   missing: { borderColor: colors.accent },
   heading: { paddingHorizontal: 6 },
   name: { flex: 1 },
-  value: { minWidth: 26, textAlign: 'right' },
+  widest: { opacity: 0 },
+  value: { position: 'absolute', right: 0 },
 });

@@ -1,5 +1,6 @@
 import type { Operation } from '@habit/contract/operation';
 import { parseInput } from '@habit/core';
+import compression from 'compression';
 import { json, Router, type Request, type RequestHandler, type Response } from 'express';
 import type * as z from 'zod';
 import { userIdFromAccessToken } from '../auth/access-tokens';
@@ -7,6 +8,7 @@ import { loadAccount, type Account } from '../auth/accounts';
 import type { Context } from '../context';
 import { ApiError, invalid } from './errors';
 
+const compress = compression();
 const readPublicJson = json({ limit: '16kb' });
 const readMemberJson = json({ limit: '2mb' });
 
@@ -88,6 +90,8 @@ function handlersFor(context: Context, { operation, run }: Route): RequestHandle
     else if (!operation.download) response.status(204).end();
   };
   return [
+    // An upsert answers with one small record, which costs more to compress than to send.
+    ...(operation.method === 'put' ? [] : [compress]),
     authenticate,
     ...(takesJson ? [operation.public ? readPublicJson : readMemberJson] : []),
     answer,

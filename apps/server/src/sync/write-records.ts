@@ -14,15 +14,12 @@ import { missingAccount } from '../auth/accounts';
 import type { Context } from '../context';
 import { ApiError } from '../http/errors';
 import { planWrites, type Plan, type Snapshot } from './plan-writes';
-import { recordSql, selectAcross } from './record-sql';
+import { commitSql, snapshotSql } from './write-sql';
 
 export interface SentWrite {
   kind: Kind;
   record: Record<string, unknown>;
 }
-
-/** The rows that count against a limit are read along with the ones being written. */
-const TAKES_A_SLOT: Partial<Record<Kind, string>> = { areas: 'not archived', rules: 'active' };
 
 function kindsOf(writes: readonly Write[]): Kind[] {
   return KINDS.filter((kind) => writes.some((write) => write.kind === kind));
@@ -49,21 +46,12 @@ async function readSnapshot(
       : [write],
   );
   const kinds = wanted.length > 0 ? kindsOf(wanted) : KINDS;
-  const rows = selectAcross(kinds, (kind, index) =>
-    kind in TAKES_A_SLOT
-      ? `and (id = any($${index + 2}) or deleted_at is null and ${TAKES_A_SLOT[kind]})`
-      : `and id = any($${index + 2})`,
-  );
-  const [row] = await query<{ snapshot: Snapshot }>(
-    `select json_build_object('revision', revision, 'proExpiresAt', pro_expires_at,
-      'stored', (select coalesce(json_agg(found), '[]') from (${rows}) found)) as snapshot from users where id = $1`,
-    [
-      userId,
-      ...kinds.map((kind) =>
-        wanted.filter((write) => write.kind === kind).map(({ record }) => record.id),
-      ),
-    ],
-  );
+  const [row] = await query<{ snapshot: Snapshot }>(snapshotSql(kinds), [
+    userId,
+    ...kinds.map((kind) =>
+      wanted.filter((write) => write.kind === kind).map(({ record }) => record.id),
+    ),
+  ]);
   return row?.snapshot;
 }
 
@@ -76,18 +64,16 @@ async function commit(
 ): Promise<boolean> {
   if (changes.length === 0) return true;
   const kinds = kindsOf(changes);
-  const upserts = kinds.map(
-    (kind, index) => `"${kind}" as (${recordSql[kind].upsert(`$${index + 4}`)})`,
-  );
   const rowsOf = (kind: Kind): object[] =>
     changes
       .filter((change) => change.kind === kind)
       .map((change) => ({ ...change.record, revision: change.revision }));
-  const moved = await query(
-    `with account as (update users set revision = $3 where id = $1 and revision = $2 returning id),
-      ${upserts.join(', ')} select id from account`,
-    [userId, readAt, revision, ...kinds.map((kind) => JSON.stringify(rowsOf(kind)))],
-  );
+  const moved = await query(commitSql(kinds), [
+    userId,
+    readAt,
+    revision,
+    ...kinds.map((kind) => JSON.stringify(rowsOf(kind))),
+  ]);
   return moved.length > 0;
 }
 

@@ -4,6 +4,7 @@ import { pageOf, pageQuery, type Operation } from '../operation';
 
 /** The profile has `/me` instead. */
 const RESOURCES = {
+  checkIns: '/checkins',
   areas: '/areas',
   rules: '/rules',
   triggers: '/triggers',
@@ -12,7 +13,6 @@ const RESOURCES = {
   affirmations: '/affirmations',
   taskCompletions: '/task-completions',
   replacedCheckIns: '/replaced-checkins',
-  checkIns: '/checkins',
 } satisfies Record<Exclude<Kind, 'profiles'>, string>;
 
 function upsertBody(kind: Kind): z.ZodType {
