@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '@/components/Icon';
-import { isJustSaved } from '@/components/SavedTick';
+import { useJustSaved } from '@/components/SavedTick';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsWide } from '@/components/use-is-wide';
@@ -25,9 +25,13 @@ const Community = later('CommunityScreen');
 /** On wide screens the sidebar lists the tabs instead. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
+  const justSaved = useJustSaved();
   if (useIsWide()) return null;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, justSaved && styles.deaf, { paddingBottom: insets.bottom }]}
+    >
       {(state.routeNames as (keyof TabRoutes)[]).map((name, index) => {
         const selected = index === state.index;
         const color = selected ? colors.accentText : colors.textSoft;
@@ -36,7 +40,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             key={name}
             role="tab"
             aria-selected={selected}
-            onPress={() => !isJustSaved() && navigation.navigate(name)}
+            onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
             <Icon name={TAB_ICONS[name]} size={21} color={color} />
@@ -72,5 +76,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
+  deaf: { pointerEvents: 'none' },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: space.sm },
 });

@@ -12,16 +12,13 @@ const SIDE = 84;
 
 const useShown = create<boolean>(() => false);
 
-let savedAt = -Infinity;
-
 /** The tab bar takes the place of Save, where the second tap of a double tap would land. */
-export function isJustSaved(): boolean {
-  return performance.now() - savedAt < DOUBLE_TAP_MS;
-}
+export const useJustSaved = create<boolean>(() => false);
 
 /** Plays a tick over whatever is on screen. Nothing waits for it, and taps go through it. */
 export function showSavedTick(): void {
-  savedAt = performance.now();
+  useJustSaved.setState(true);
+  setTimeout(() => useJustSaved.setState(false), DOUBLE_TAP_MS);
   haptics.success();
   useShown.setState(!isMotionReduced());
 }

@@ -11,7 +11,6 @@ import type { Clock } from './unchecked-stamps';
 
 /** Home and the check-in look no further back than this. */
 const RECENT_DAYS = 31;
-const KEEP_SCORES_AFTER_MS = 300;
 
 export interface RecordState {
   buckets: Buckets;
@@ -75,7 +74,7 @@ export async function openRecordStore(
   const queue = createQueue();
   let closed = false;
   let clockOffset = 0;
-  let scoresTimer: ReturnType<typeof setTimeout> | undefined;
+  let storedScores: ScoresByDate | undefined;
   let history: Promise<void> | undefined;
 
   const clock = (): Clock => ({ now: deviceNow() + clockOffset, offset: clockOffset });
@@ -93,20 +92,20 @@ export async function openRecordStore(
   });
   const drafts: Drafts = createDrafts(disk, inTurn);
 
-  /** The stored scores are only a copy, checked against the check-ins at each start, so nothing waits for them. */
-  function keepScoresSoon(): void {
-    clearTimeout(scoresTimer);
-    scoresTimer = setTimeout(
-      () => inBackground(inTurn(() => disk.writeScores(state.getState().scores))),
-      KEEP_SCORES_AFTER_MS,
-    );
+  /**
+   * The stored scores are only a copy, checked against the check-ins at each start. So nothing waits
+   * for them, and they are written when history loads and at a sync, not when the user saves.
+   */
+  function keepScores(): void {
+    const { scores } = state.getState();
+    if (scores !== storedScores) inBackground(inTurn(() => disk.writeScores(scores)));
+    storedScores = scores;
   }
 
   function show(buckets: Buckets): void {
     const shown = state.getState();
     const scores = scoresWith(shown.scores, buckets);
     state.setState({ buckets: { ...shown.buckets, ...buckets }, scores });
-    if (scores !== shown.scores) keepScoresSoon();
   }
 
   function follow(position: SyncPosition): SyncPosition {
@@ -146,6 +145,7 @@ export async function openRecordStore(
     // A month that was written to in the meantime is newer than what was read.
     show(Object.fromEntries(Object.entries(older).filter(([name]) => !isShown(name))));
     state.setState({ historyLoaded: true });
+    keepScores();
   }
 
   async function loadRecent(): Promise<void> {
@@ -153,6 +153,7 @@ export async function openRecordStore(
     const isRecent = (name: string): boolean =>
       (parseBucketName(name).month ?? firstMonth) >= firstMonth;
     const [{ buckets, unreadable }, scores] = await Promise.all([disk.list(), disk.readScores()]);
+    storedScores = scores;
     state.setState({ scores });
     noteUnreadable(...unreadable);
     show(await readBuckets(buckets.filter(isRecent)));
@@ -193,14 +194,14 @@ export async function openRecordStore(
       writeListeners.add(listener);
       return () => writeListeners.delete(listener);
     },
-    changePosition: (change) => inTurn(async () => void follow(await disk.updatePosition(change))),
+    changePosition: (change) =>
+      inTurn(async () => void follow(await disk.updatePosition(change))).then(keepScores),
     async removeUnreadable() {
       await disk.removeUnreadable(state.getState().unreadable);
       state.setState({ unreadable: [] });
     },
     async close() {
       stopWatching();
-      clearTimeout(scoresTimer);
       await queue(async () => (closed = true));
     },
   };
