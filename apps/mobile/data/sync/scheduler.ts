@@ -1,3 +1,4 @@
+import { oneAtATime } from '@habit/core/one-at-a-time';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const AFTER_WRITE_MS = 400;
@@ -26,8 +27,7 @@ export interface SyncScheduler {
 export function createSyncScheduler(pass: (signal: AbortSignal) => Promise<void>): SyncScheduler {
   const status = createStore<SyncStatus>(() => ({ running: false, slow: false, failure: null }));
   const stopped = new AbortController();
-  let latest = Promise.resolve(true);
-  let waiting = false;
+  const syncNow = oneAtATime(run);
   let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -37,7 +37,6 @@ export function createSyncScheduler(pass: (signal: AbortSignal) => Promise<void>
   }
 
   async function run(): Promise<boolean> {
-    waiting = false;
     if (stopped.signal.aborted) return false;
     clearTimeout(timer);
     status.setState({ running: true });
@@ -56,12 +55,6 @@ export function createSyncScheduler(pass: (signal: AbortSignal) => Promise<void>
     } finally {
       clearTimeout(slowTimer);
     }
-  }
-
-  function syncNow(): Promise<boolean> {
-    if (!waiting) latest = latest.then(run);
-    waiting = true;
-    return latest;
   }
 
   return {

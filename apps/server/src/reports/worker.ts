@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@habit/core';
+import { oneAtATime } from '@habit/core/one-at-a-time';
 import type { Period } from '@habit/core/report';
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import type { Context } from '../context';
@@ -21,8 +22,6 @@ export interface ReportWorker {
 export function createReportWorker(contextOf: () => Context): ReportWorker {
   const stopping = new AbortController();
   const scheduled = new Map<Period, string>();
-  let latest = Promise.resolve();
-  let waiting = false;
   let timer: NodeJS.Timeout | undefined;
 
   async function runNext(only?: ReportKey): Promise<boolean> {
@@ -33,8 +32,8 @@ export function createReportWorker(contextOf: () => Context): ReportWorker {
   }
 
   async function work(): Promise<void> {
+    if (stopping.signal.aborted) return;
     const context = contextOf();
-    waiting = false;
     for (const closing of closingPeriods(context.now())) {
       if (scheduled.get(closing.period) === closing.periodStart) continue;
       await schedulePeriod(context, closing);
@@ -45,15 +44,9 @@ export function createReportWorker(contextOf: () => Context): ReportWorker {
       await letRequestsIn();
   }
 
-  function wake(): Promise<void> {
-    if (waiting || stopping.signal.aborted) return latest;
-    waiting = true;
-    return (latest = latest
-      .then(work)
-      .catch((error: unknown) =>
-        contextOf().log.error({ err: error }, 'The report worker failed'),
-      ));
-  }
+  const wake = oneAtATime(() =>
+    work().catch((err: unknown) => contextOf().log.error({ err }, 'The report worker failed')),
+  );
 
   return {
     wake,
@@ -65,7 +58,8 @@ export function createReportWorker(contextOf: () => Context): ReportWorker {
     stop() {
       clearInterval(timer);
       stopping.abort();
-      return latest;
+      // This run does nothing, but follows the one under way.
+      return wake();
     },
   };
 }
