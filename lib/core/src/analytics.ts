@@ -1,10 +1,11 @@
 import { addDays, DAY_MS, monthOf, weekdayOf, WEEKDAYS_IN_ORDER, type LocalDate } from './dates';
 import type { AreaScore } from './entities/check-in';
+import { groupBy } from './group-by';
 import { meanScore, scoreChange } from './score';
 import type { ScoresByDate } from './streak';
 
 export const RANGE_DAYS = { week: 7, month: 30, year: 365 } as const;
-export const MIN_WEEKDAY_SAMPLES = 2;
+const MIN_WEEKDAY_SAMPLES = 2;
 export const MIN_MONTH_SAMPLES = 4;
 export const DRIFT_POINTS = 5;
 /** Seven dates can't hold two samples of a weekday, so weekdays are judged on at least this many. */
@@ -46,16 +47,6 @@ export function within<Day extends DayScore>(checkIns: readonly Day[], { from, t
 
 export function averageOf(checkIns: readonly DayScore[]): number | null {
   return meanScore(checkIns.map(({ overallScore }) => overallScore));
-}
-
-// Hermes has no Map.groupBy.
-function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
 }
 
 export interface WeekdayAverage {

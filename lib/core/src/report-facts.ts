@@ -9,6 +9,7 @@ import {
 import { daysBetween, type LocalDate } from './dates';
 import type { CheckIn } from './entities/check-in';
 import type { TaskCompletion } from './entities/task';
+import { groupBy } from './group-by';
 import {
   lastDayOf,
   MIN_REPORT_CHECK_INS,
@@ -100,9 +101,12 @@ function named<Item extends { id: string }>(
 function areaFacts(
   checkIns: ReportSource['checkIns'],
 ): (Omit<AreaFact, 'name'> & { id: string })[] {
-  const points = checkIns.flatMap(({ scores }) => explainScore(scores));
+  const points = groupBy(
+    checkIns.flatMap(({ scores }) => explainScore(scores)),
+    ({ areaId }) => areaId,
+  );
   return areaAverages(checkIns).flatMap(({ areaId, average, target }) => {
-    const own = points.filter((area) => area.areaId === areaId);
+    const own = points.get(areaId)!;
     if (own.length < MIN_ANSWERS) return [];
     const perDay = (side: 'earned' | 'lost'): number => meanScore(own.map((day) => day[side]))!;
     return { id: areaId, average, target, earned: perDay('earned'), lost: perDay('lost') };
@@ -145,6 +149,10 @@ export function reportFacts(
   const recent = within(checkIns, spanEnding(span.to, Math.max(days, MIN_WEEKDAY_DAYS)));
   const longRun = within(checkIns, sourceSpan(period, today));
   const counts = countTriggers(current);
+  const byTrigger = groupBy(
+    [...triggerPatterns(recent), ...triggerPatterns(longRun)],
+    ({ id }) => id,
+  );
   // Only a check-in records the tasks that were not done, so other days would flatter.
   const checkedIn = new Set(current.map(({ date }) => date));
   return {
@@ -172,11 +180,11 @@ export function reportFacts(
     patterns: {
       change: comparable ? clearContrast(current, previous) : undefined,
       weakDay: weakDayPattern(recent) ?? weakDayPattern(longRun),
-      triggers: named([...triggerPatterns(recent), ...triggerPatterns(longRun)], names.triggers)
-        .filter(
-          ({ id }, index, all) =>
-            counts.has(id) && all.findIndex((first) => first.id === id) === index,
-        )
+      triggers: named(
+        [...byTrigger.values()].map(([first]) => first!),
+        names.triggers,
+      )
+        .filter(({ id }) => counts.has(id))
         .sort((a, b) => a.gap - b.gap)
         .map((pattern) => ({ ...pattern, response: responses.get(pattern.id) ?? '' })),
     },

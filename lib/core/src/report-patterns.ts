@@ -70,8 +70,9 @@ export function triggerPatterns(
   checkIns: readonly (DayScore & { triggerIds: string[] })[],
 ): (Pattern & { id: string })[] {
   const frequent = [...countTriggers(checkIns)].filter(([, days]) => days >= MIN_GROUP_DAYS);
+  const days = checkIns.map((day) => ({ ...day, marked: new Set(day.triggerIds) }));
   return frequent.flatMap(([id]) => {
-    const pattern = patternOf(checkIns, (day) => day.triggerIds.includes(id), frequent.length);
+    const pattern = patternOf(days, ({ marked }) => marked.has(id), frequent.length);
     return pattern ? [{ ...pattern, id }] : [];
   });
 }

@@ -144,6 +144,21 @@ test('a rule or task that was missed every day gets a first step', () => {
   ]);
 });
 
+test('three months of the fullest check-ins, with ever new areas and triggers, are still reported', () => {
+  const source = history(1, {
+    noise: 0,
+    shift: ({ triggerIds }) => -3 * triggerIds.includes('Stress'),
+  });
+  const thousand = (label) => seeds(990).map((index) => `${label}-${index}`.padStart(36, '0'));
+  source.checkIns.forEach((day, index) => {
+    day.triggerIds.push(...thousand(index % 30));
+    day.scores.push(...thousand(index).map((areaId) => ({ ...day.scores[0], areaId })));
+  });
+  const { areas, patterns } = reportFacts(MONTH, TODAY, source);
+  expect(areas.map(({ name }) => name)).toEqual([...names.areas.keys()]);
+  expect(patterns.triggers).toMatchObject([{ name: 'Stress' }]);
+});
+
 test('what has too few samples is left out', () => {
   const source = history(1, { noise: 0, shift: ({ date }) => (date < '2027-01-30' ? 2 : -5) });
   const lastDays = (count) => ({ ...source, checkIns: source.checkIns.slice(-count) });
