@@ -84,6 +84,15 @@ describe.each(['areas', 'rules'])('%s', (kind) => {
     expect((await put(member, kind, records[11], { deletedAt: server.stamp() })).status).toBe(200);
   });
 
+  test('a read-only one does not become one of the oldest by claiming an earlier creation', async () => {
+    const { member, records } = await stocked('pro', kind, 11);
+    server.setClock(EXPIRY);
+    const newest = { ...records[10], createdAt: '2020-01-01T00:00:00.000Z' };
+    expect((await put(member, kind, newest)).body.createdAt).toBe(records[10].createdAt);
+    expect((await put(member, kind, newest, FIELDS[kind]('Renamed'))).status).toBe(403);
+    expect((await put(member, kind, records[9], FIELDS[kind]('Renamed'))).status).toBe(200);
+  });
+
   test('one made offline before the lapse syncs for 30 days, and is then kept as archived', async () => {
     const { member } = await stocked('pro', kind, 10);
     const [inTime, tooLate] = drafts(kind, 2);

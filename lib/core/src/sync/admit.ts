@@ -42,7 +42,7 @@ export interface AdmissionContext {
   overLimit: 'refuse' | 'archive';
 }
 
-export function isLimitedKind(kind: Kind): kind is LimitedKind {
+function isLimitedKind(kind: Kind): kind is LimitedKind {
   return kind in FREE_LIMITS;
 }
 
@@ -80,10 +80,11 @@ function admitLimited(
   const before = active.find(({ id }) => id === record.id);
   const limit = activeLimit(kind, pro);
   if (before) {
-    const locked = !hasSameContent(before, record) && readOnlyIds(kind, active, pro).has(record.id);
-    return locked
-      ? refuse('needs_pro', `Without Pro, only the ${limit} oldest active ${kind} can be edited`)
-      : { record };
+    if (active.length <= limit || !readOnlyIds(kind, active, pro).has(record.id)) return { record };
+    // Its age is what makes it read-only, so that can't change either.
+    return hasSameContent(before, record)
+      ? { record: { ...record, createdAt: before.createdAt } }
+      : refuse('needs_pro', `Without Pro, only the ${limit} oldest active ${kind} can be edited`);
   }
   if (active.length < limit) return { record };
   if (context.overLimit === 'archive') return { record: archivedOverLimit(record) };
