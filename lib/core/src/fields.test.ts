@@ -54,6 +54,7 @@ test('a check-in gets its own total, a UTC stamp and no blank lines', () => {
 test.each([
   ['date', { id: '2027-02-30' }],
   ['updatedAt', { updatedAt: 'tonight' }],
+  ['createdAt', { createdAt: '1970-01-01T00:00:00+01:00' }],
   ['mood', { mood: 6 }],
   ['scores', { scores: [] }],
   ['scores', { scores: [checkIn.scores[0], checkIn.scores[0]] }],

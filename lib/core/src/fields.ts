@@ -83,13 +83,11 @@ export const localDate = z
   .refine((value) => isoDate.safeParse(value).success && inLivingMemory(value), problem('date'))
   .meta({ format: 'date' });
 
+/** Judged in UTC, as it is stored, so that whatever is taken passes again when it is edited. */
 export const stamp = z
   .string()
-  .refine((value) => isoStamp.safeParse(value).success && inLivingMemory(value), {
-    ...problem('stamp'),
-    abort: true,
-  })
-  .overwrite((value) => toStamp(Date.parse(value)))
+  .overwrite((value) => (isoStamp.safeParse(value).success ? toStamp(Date.parse(value)) : ''))
+  .refine(inLivingMemory, { ...problem('stamp'), abort: true })
   .meta({ format: 'date-time' });
 
 export const clockTime = z
