@@ -46,6 +46,8 @@ test('what stops start-up is said in one line', async () => {
     `${port}: the port is in use`,
   );
   await expectRefusal(runCommand({ ...settings, PORT: 'eighty' }), /^PORT must be a number/);
+  for (const TRUSTED_PROXIES of ['true', '1'])
+    await expectRefusal(runCommand({ ...settings, TRUSTED_PROXIES }), /^TRUSTED_PROXIES must/);
   for (const [DATABASE_URL, line] of [
     ['mysql://127.0.0.1/habits', /^DATABASE_URL must look like postgres:/],
     [

@@ -1,3 +1,4 @@
+import express from 'express';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
 import * as z from 'zod';
@@ -7,6 +8,16 @@ const TIMEOUT_RULE = 'must be a number of seconds from 0.1 to 300';
 
 function webAddress(example: string): z.ZodURL {
   return z.url({ protocol: /^https?$/, error: `must look like ${example}`, abort: true });
+}
+
+/** Express checks the list as it is set, but would take a count of proxies, like 1, for an address. */
+function isProxyList(list: string): boolean {
+  try {
+    express().set('trust proxy', list);
+    return !/^\d+$/.test(list);
+  } catch {
+    return false;
+  }
 }
 
 const settings = z
@@ -32,7 +43,10 @@ const settings = z
     SMTP_URL: z
       .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host' })
       .optional(),
-    TRUSTED_PROXIES: z.string().default('loopback'),
+    TRUSTED_PROXIES: z
+      .string()
+      .refine(isProxyList, 'must list addresses or subnets, like 10.0.0.5, 172.16.0.0/12')
+      .default('loopback'),
     OPERATOR_NAME: z.string().optional(),
     OPERATOR_CONTACT: z.string().optional(),
     TERMS_URL: webAddress('https://example.com/terms').optional(),
