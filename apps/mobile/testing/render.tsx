@@ -27,6 +27,7 @@ async function signIn({ records = [], user }: Account = {}): Promise<RecordStore
     id: newId(),
     email: 'member@example.com',
     emailConfirmed: true,
+    hasPassword: true,
     createdAt: toStamp(Date.now()),
     isPro: false,
     proExpiresAt: null,

@@ -1,7 +1,7 @@
 import { addDays, lastDates, SMALL_HOURS_END, type LocalDate } from './dates';
 
 /** With today's and yesterday's, this stays under the 64 notifications that iOS keeps. */
-export const REMINDER_DAYS_AHEAD = 60;
+const REMINDER_DAYS_AHEAD = 60;
 
 export interface Reminder {
   /** The date whose check-in it asks for. */

@@ -5,7 +5,7 @@ import { target, TOP_SCORE, weight } from './area';
 import { synced } from './synced';
 
 export const MAX_NOTES = 20;
-export const MAX_NOTE_LENGTH = 280;
+const MAX_NOTE_LENGTH = 280;
 export const MAX_SEEN_VERSIONS = 50;
 // Room for Pro's ceilings plus what was removed since the day's first save.
 const MAX_LIST_ITEMS = 1000;
