@@ -2,7 +2,7 @@ import { addDays, DEFAULT_AREAS } from '@habit/core';
 import { pushAll } from '@habit/server/testing/history';
 import { randomUUID } from 'node:crypto';
 import { expectAccessible, expectToHoldWhenCramped } from './support/accessibility';
-import { expect, test, TODAY } from './support/test';
+import { expect, TABLET, test, TODAY } from './support/test';
 
 const [SLEEP, DEEP_WORK, NUTRITION] = DEFAULT_AREAS.map(({ id }) => id);
 
@@ -59,6 +59,30 @@ test('acceptance 8: for a free member Month and Year are locked, and open the Pa
   await expect(page.getByRole('table')).toBeHidden();
   await device.tap(/See Pro/);
   await expect(page).toHaveURL('/pro');
+});
+
+test('buying Pro from a locked range shows that range, and cancelling keeps the place', async ({
+  device,
+  page,
+}) => {
+  await device.start({ days: 10 }, '/analytics');
+  await expect(device.text('Faint bars have one check-in, too few to compare.')).toBeVisible();
+  await device.tap('Earlier');
+  await radio(page, 'Month, locked, needs Pro').tap();
+  await device.tap('Back');
+  await expect(device.text('24 Dec 2026 – 30 Dec 2026')).toBeVisible();
+
+  await radio(page, 'Year, locked, needs Pro').tap();
+  await device.tap('Buy');
+  await device.tap('Confirm');
+  await expect(radio(page, 'Year')).toBeChecked();
+  await expect(device.text('7 Jan 2026 – 6 Jan 2027')).toBeVisible();
+
+  const top = async (name) => (await page.getByRole('heading', { name }).boundingBox()).y;
+  const drop = async () => (await top('Weekdays')) - (await top('Life areas'));
+  expect(await drop()).toBeGreaterThan(0);
+  await page.setViewportSize(TABLET);
+  await expect.poll(drop).toBe(0);
 });
 
 test('the figures of a week, the week before and a year', async ({ device, page, server }) => {

@@ -1,6 +1,9 @@
 import type { Area, CheckIn, Trigger } from '@habit/core';
 import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Loading } from '@/components/EmptyState';
+import { Inline, Stack } from '@/components/Stack';
+import { scalable } from '@/constants/tokens';
 import { AreasCard } from './AreasCard';
 import { MonthsCard } from './MonthsCard';
 import type { ScoresProps } from './scores-props';
@@ -19,10 +22,22 @@ export function Breakdowns(props: BreakdownsProps): ReactElement {
   const { checkIns, areas, triggers, ...scores } = useDeferredValue(props);
   return (
     <>
-      {checkIns ? <AreasCard checkIns={checkIns} areas={areas} /> : <Loading />}
-      <WeekdaysCard {...scores} />
-      {checkIns && <TriggersCard checkIns={checkIns} triggers={triggers} />}
+      <Inline wrap gap="lg" style={styles.columns}>
+        <View style={styles.column}>
+          {checkIns ? <AreasCard checkIns={checkIns} areas={areas} /> : <Loading />}
+        </View>
+        <Stack gap="lg" style={styles.column}>
+          <WeekdaysCard {...scores} />
+          {checkIns && <TriggersCard checkIns={checkIns} triggers={triggers} />}
+        </Stack>
+      </Inline>
       <MonthsCard {...scores} />
     </>
   );
 }
+
+// Side by side where two fit, as on a tablet.
+const styles = StyleSheet.create({
+  columns: { alignItems: 'flex-start' },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(300) },
+});

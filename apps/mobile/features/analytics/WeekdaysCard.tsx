@@ -1,6 +1,7 @@
 import { addDays, formatDate, startOfWeek, WEEKDAYS_IN_ORDER, type LocalDate } from '@habit/core';
 import {
   MIN_WEEKDAY_DAYS,
+  MIN_WEEKDAY_SAMPLES,
   RANGE_DAYS,
   spanEnding,
   weakestWeekday,
@@ -26,6 +27,9 @@ export function WeekdaysCard({ history, range, span }: ScoresProps): ReactElemen
   const lowest = weakestWeekday(checkIns);
   const even = lowest && averages.every(({ average }) => average === lowest.average);
   const weakest = even ? undefined : lowest;
+  // Such a day can be lower than the weakest, which would look like a mistake.
+  const isLeftOut = ({ samples }: WeekdayAverage): boolean =>
+    weakest !== undefined && samples > 0 && samples < MIN_WEEKDAY_SAMPLES;
 
   const dateOn = (weekday: number): LocalDate =>
     addDays(
@@ -45,7 +49,7 @@ export function WeekdaysCard({ history, range, span }: ScoresProps): ReactElemen
       label: dateText(dateOn(day.weekday), 'weekday'),
       value: day.average,
       spokenLabel: t(`weekdays.${wording}`, inWords(day)),
-      color: marked ? colors.orange : colors.outline,
+      color: marked ? colors.orange : isLeftOut(day) ? colors.border : colors.outline,
       emphasised: marked,
     };
   }
@@ -62,6 +66,7 @@ export function WeekdaysCard({ history, range, span }: ScoresProps): ReactElemen
       ) : (
         <Footnote>{t(even ? 'weekdays.even' : 'weekdays.tooFew')}</Footnote>
       )}
+      {averages.some(isLeftOut) && <Footnote>{t('weekdays.leftOut')}</Footnote>}
       {widened && (
         <Footnote>
           {t('weekdays.widened', { days: MIN_WEEKDAY_DAYS, to: dateText(span.to, 'short') })}

@@ -4,7 +4,14 @@ import { useIsPro } from '@/data/member';
 import { useToday } from '@/data/today';
 import { usePaywall } from '@/features/pro/use-paywall';
 
-const THIS_WEEK: { range: Range; stepsBack: number } = { range: 'week', stepsBack: 0 };
+interface Choice {
+  range: Range;
+  stepsBack: number;
+  /** A locked range that was tapped since. It shows once Pro is bought. */
+  wanted?: Range;
+}
+
+const THIS_WEEK: Choice = { range: 'week', stepsBack: 0 };
 
 export interface Period {
   range: Range;
@@ -24,13 +31,21 @@ export function usePeriod(): Period {
   const openPaywall = usePaywall();
   const [chosen, setChosen] = useState(THIS_WEEK);
   const isLocked = (range: Range): boolean => !pro && range !== 'week';
-  const { range, stepsBack } = isLocked(chosen.range) ? THIS_WEEK : chosen;
+  const latest = pro && chosen.wanted ? { range: chosen.wanted, stepsBack: 0 } : chosen;
+  const { range, stepsBack } = isLocked(latest.range) ? THIS_WEEK : latest;
+
+  function choose(next: Range): void {
+    if (!isLocked(next)) return setChosen({ range: next, stepsBack: 0 });
+    setChosen({ range, stepsBack, wanted: next });
+    openPaywall();
+  }
+
   return {
     range,
     span: spanOf(range, today, stepsBack),
     current: stepsBack === 0,
     isLocked,
-    choose: (next) => (isLocked(next) ? openPaywall() : setChosen({ range: next, stepsBack: 0 })),
+    choose,
     stepBack: (steps) => setChosen({ range, stepsBack: stepsBack + steps }),
   };
 }

@@ -48,6 +48,7 @@ export const analytics = {
     spokenNone: '{{day}}: no check-ins',
     weakest: '{{day}} is your weakest day: {{average}}',
     tooFew: 'Your weakest day shows once a weekday has two check-ins.',
+    leftOut: 'Faint bars have one check-in, too few to compare.',
     even: 'No weekday is weaker than the others.',
     widened: 'Based on the {{days}} days to {{to}}.',
   },
