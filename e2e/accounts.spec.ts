@@ -189,6 +189,7 @@ test('Settings changes the password, by the old one or by a code, and the device
   await page.reload();
   await device.tap('Change password');
   await device.tap('Forgot password? E-mail me a link');
+  await expect(device.button('Continue')).toBeInViewport();
   await field(device, 'Code').fill((await takeMail(server, email)).code);
   await field(device, 'New password').fill(TEST_PASSWORD);
   await device.tap('Continue');
@@ -197,6 +198,25 @@ test('Settings changes the password, by the old one or by a code, and the device
   const refreshed = page.waitForResponse('**/auth/refresh');
   await page.reload();
   expect((await refreshed).status()).toBe(200);
+});
+
+test('Settings changes the address by a code, and refuses the present one', async ({
+  device,
+  server,
+}) => {
+  const member = await device.start({}, '/settings');
+  await device.tap(/^Change e-mail/);
+  await field(device, 'New e-mail').fill(member.email.toUpperCase());
+  await field(device, 'Password').fill(TEST_PASSWORD);
+  await device.tap('Send code');
+  await expect(device.text('This is already your address')).toBeVisible();
+  const email = newAddress();
+  await field(device, 'New e-mail').fill(email);
+  await device.tap('Send code');
+  await field(device, 'Code').fill((await takeMail(server, email)).code);
+  await device.tap('Continue');
+  await expect(device.button(`Change e-mail ${email}`)).toBeVisible();
+  expect(await logsIn(server, email, TEST_PASSWORD)).toBe(true);
 });
 
 test('case 20: a 401 brings one refresh and then Welcome; the offline check-in waits for its own account', async ({

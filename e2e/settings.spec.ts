@@ -36,6 +36,9 @@ test('the display name changes offline, and the version and legal pages are ther
   ]);
   await expect(privacy.getByRole('heading', { level: 1 })).toContainText('Privacy');
   await privacy.close();
+  await device.tap('Synced');
+  await expect(page).toHaveURL('/sync');
+  await device.tap('Back');
   await expectAccessible(page);
   await expectToHoldWhenCramped(page);
 });

@@ -9,18 +9,16 @@ import { ReminderSettings } from '@/features/reminders/ReminderSettings';
 import { AboutSettings } from '@/features/settings/AboutSettings';
 import { DataSettings } from '@/features/settings/DataSettings';
 import { ProfileSettings } from '@/features/settings/ProfileSettings';
-import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('screens.Settings')}>
       <ProfileSettings />
+      <AccountSettings />
       <ReminderSettings />
       <SubscriptionSettings />
-      <AccountSettings />
       <CommunitySettings />
-      <SyncStatusLine />
       <DataSettings />
       <AboutSettings />
       <SignOutButton />

@@ -65,7 +65,7 @@ export function AccountSettings(): ReactElement {
       .finally(() => setSending(undefined));
   }
 
-  const chevron = <Icon name="chevron-right" color={colors.textSoft} />;
+  const chevron = <Icon name="chevron-right" color={colors.textMuted} />;
   return (
     <Section title={t('settings.title')}>
       <Row

@@ -2,13 +2,12 @@ import { requestAddress } from '@habit/contract/client';
 import { addressChangeNeedsPassword, addressOnly, givenPassword } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 import { useSchemaForm } from '@/components/form';
 import { FormSheet } from '@/components/FormSheet';
 import type { EditorProps } from '@/components/use-editor';
 import { useUser } from '@/data/member';
 import { EmailField, PasswordField } from './fields';
-
-const addressChange = addressOnly.extend({ password: givenPassword.optional() });
 
 export function AddressSheet({
   open,
@@ -18,6 +17,13 @@ export function AddressSheet({
   const { t } = useTranslation('account');
   const user = useUser();
   const needsPassword = addressChangeNeedsPassword(user);
+  const addressChange = z.object({
+    email: addressOnly.shape.email.refine(
+      (email) => !user.emailConfirmed || email !== user.email,
+      t('settings.sameAddress'),
+    ),
+    password: givenPassword.optional(),
+  });
   const form = useSchemaForm(addressChange, {
     email: '',
     password: needsPassword ? '' : undefined,

@@ -5,6 +5,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useEditor } from '@/components/use-editor';
 import { colors } from '@/constants/tokens';
+import { SyncRow } from '@/features/sync/SyncRow';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ExportRow } from './ExportRow';
 
@@ -13,6 +14,7 @@ export function DataSettings(): ReactElement {
   const deletion = useEditor<never>();
   return (
     <Section title={t('yourData')}>
+      <SyncRow />
       <ExportRow format="json" />
       <ExportRow format="csv" />
       <Row

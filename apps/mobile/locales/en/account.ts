@@ -61,6 +61,7 @@ export const account = {
     addAddress: 'Add an e-mail address',
     newAddress: 'New e-mail',
     newAddressHint: 'It takes effect once you enter the code that we send there.',
+    sameAddress: 'This is already your address',
     sendCode: 'Send code',
     changePassword: 'Change password',
     setPassword: 'Set a password',
