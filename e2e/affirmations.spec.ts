@@ -27,7 +27,7 @@ test('affirmations are added, edited, paused and deleted, offline too', async ({
   const field = page.getByRole('textbox', { name: 'Affirmation' });
   await expect(device.text('No affirmations yet')).toBeVisible();
   await page.context().setOffline(true);
-  await device.tap('Add an affirmation');
+  await device.tap('Write your first one');
   await field.fill('a'.repeat(201));
   await device.tap('Save');
   await expect(device.text('Use at most 200 characters')).toBeVisible();

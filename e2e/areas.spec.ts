@@ -48,6 +48,7 @@ test('acceptance 3: at ten areas, Add opens the Paywall and creates nothing', as
   const member = await openAreas(device, { areas: 10 });
   await device.tap('Add an area');
   await expect(page).toHaveURL('/pro');
+  await expect(device.text(/^Free has room for 10 areas/)).toBeVisible();
   expect(await stored(member)).toHaveLength(10);
 
   const record = { id: crypto.randomUUID(), name: 'Music', target: 7, weight: 1 };

@@ -105,7 +105,7 @@ test('three reports hide a post until a moderator restores it', async ({
 }) => {
   const { id } = await post(await addNamed(server, 'Ben'), 'Buy my course');
   for (const name of ['Cy', 'Di'])
-    await (await addNamed(server, name)).post(`/posts/${id}/flags`, { reason: `Says ${name}` });
+    await (await addNamed(server, name)).post(`/posts/${id}/flags`, { reason: 'Spam' });
   await device.start({}, '/community');
   await device.tap('Report or block Ben');
   await device.tap('Report');
@@ -122,7 +122,7 @@ test('three reports hide a post until a moderator restores it', async ({
   await (await desk.start()).change({ isModerator: true });
   await desk.page.goto('/community');
   await desk.tap(/^Moderation/);
-  for (const reason of ['Says Cy', 'Says Di', 'Spam: An advert'])
+  for (const reason of ['Spam (2 reports)', 'Spam: An advert'])
     await expect(desk.text(reason)).toBeVisible();
   await expectAccessible(desk.page);
   await desk.tap('Keep hidden');
@@ -133,6 +133,25 @@ test('three reports hide a post until a moderator restores it', async ({
 
   await device.tap('Go to the feed');
   await expect(device.button('Buy my course')).toBeVisible();
+});
+
+test("a day's 21st post is refused and keeps its text, which goes through the next day", async ({
+  device,
+  page,
+  server,
+}) => {
+  const member = await addNamed(server, 'Ada');
+  for (let count = 1; count <= 20; count++) await post(member, `Post ${count}`);
+  await device.signIn(member);
+  await device.tap('Start tracking');
+  await page.getByRole('tab', { name: 'Community' }).tap();
+  await device.tap('New post');
+  await page.getByRole('textbox', { name: 'Your post' }).fill('One more');
+  await device.tap('Post');
+  await expect(device.text(/^You can post 20 times a day/)).toBeVisible();
+  await device.moveTo('2027-01-07T00:01:00Z');
+  await device.tap('Post');
+  await expect(device.button('One more')).toBeVisible();
 });
 
 test('the feed pages, stays readable offline, and forgets what is gone', async ({

@@ -19,7 +19,7 @@ test("acceptance 9: a goal marked complete moves to Completed with today's date"
 }) => {
   const member = await device.start({}, '/goals');
   await expect(device.text('No active goals')).toBeVisible();
-  await device.tap('Add a goal');
+  await device.tap('Set a goal');
   await device.tap('Save');
   await expect(device.text('Fill this in')).toBeVisible();
   await page.getByRole('textbox', { name: 'Title' }).fill('Run a half marathon');

@@ -1,6 +1,6 @@
 import { DEFAULT_AREAS } from '@habit/core';
 import { expectAccessible, expectToHoldWhenCramped } from './support/accessibility';
-import { expect, test } from './support/test';
+import { expect, TABLET, test } from './support/test';
 
 const DEFAULT_NAMES = ['Sleep', 'Deep Work', 'Nutrition', 'Thinking', 'Goal Recall', 'Wealth'];
 
@@ -43,6 +43,16 @@ test('acceptance 2: targets 10 and 5 with weights 1 and 3, both scored 5, give 8
 
   await device.checkIn(5);
   await expect(device.button(/^Today's score: 87\.5\./)).toBeVisible();
+});
+
+test('a tablet shows all six areas and the way to add one without scrolling', async ({
+  device,
+  page,
+  server,
+}) => {
+  await page.setViewportSize(TABLET);
+  await device.signIn(await server.addMember());
+  await expect(device.button('Add your own area')).toBeInViewport({ ratio: 1 });
 });
 
 test('custom areas keep to unique names and to the free limit', async ({

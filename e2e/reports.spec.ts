@@ -10,6 +10,7 @@ test('acceptance 11: with 2 check-ins this week, Generate says "Not enough data 
   await expect(device.text('No reports yet')).toBeVisible();
   await device.tap('Generate now');
   await expect(device.text('Not enough data yet')).toBeVisible();
+  await expect(device.text('A report needs 4 check-ins, and this period has 2.')).toBeVisible();
   await expectAccessible(page);
 
   await page.route('**/api/reports/generate', async (route) => {

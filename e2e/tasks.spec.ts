@@ -96,6 +96,8 @@ test('editing, pausing, resuming and deleting a task leave its past intact', asy
   await expect(device.text('No tasks yet')).toBeVisible();
   await expect.poll(async () => (await member.get('/tasks')).body.items).toEqual([]);
   expect(await past()).toEqual(before);
+  await device.tap('Plan your first task');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeEmpty();
 });
 
 test('the longest and right-to-left titles hold, with forty areas to choose from', async ({

@@ -19,7 +19,7 @@ import { haptics } from '@/device/haptics';
 export function AffirmationList({
   onEdit,
 }: {
-  onEdit: (affirmation: Affirmation) => void;
+  onEdit: (affirmation?: Affirmation) => void;
 }): ReactElement {
   const { t } = useTranslation('affirmations');
   const store = useRecordStore();
@@ -27,7 +27,14 @@ export function AffirmationList({
   const todays = affirmationFor(useToday(), affirmations);
   const deleteAffirmation = useDeleteRecord('affirmations');
   if (affirmations.length === 0)
-    return <EmptyState icon="sun" title={t('empty')} message={t('emptyMessage')} />;
+    return (
+      <EmptyState
+        icon="sun"
+        title={t('empty')}
+        message={t('emptyMessage')}
+        action={{ label: t('first'), onPress: onEdit }}
+      />
+    );
 
   function toggle({ id, active }: Affirmation): void {
     haptics.select();

@@ -10,7 +10,7 @@ export function AffirmationsLocked(): ReactElement {
   const count = useRecords('affirmations').length;
   return (
     <EmptyState
-      icon="sun"
+      icon="lock"
       title={t('locked')}
       message={count > 0 ? t('kept', { count }) : t('emptyMessage')}
       action={{ label: t('seePro'), onPress: openPaywall }}

@@ -32,7 +32,7 @@ export function PostList({ shelf, list, onWrite, ref }: PostListProps): ReactEle
       icon="shield"
       title={t('moderation.title')}
       subtitle={t('moderation.open')}
-      trailing={<Icon name="chevron-right" color={colors.textSoft} />}
+      trailing={<Icon name="chevron-right" color={colors.textMuted} />}
       onPress={() => navigation.navigate('Moderation')}
     />
   );

@@ -54,8 +54,15 @@ export function ReportedCard({ item, status }: ReportedCardProps): ReactElement 
       <Byline content={item} />
       <MemberText selectable text={item.text} />
       <Stack gap="xs">
-        {item.reasons.map((reason, index) => (
-          <Notice key={index} icon="flag" message={reason} />
+        {[...new Set(item.reasons)].map((reason) => (
+          <Notice
+            key={reason}
+            icon="flag"
+            message={t('moderation.reason', {
+              reason,
+              count: item.reasons.filter((each) => each === reason).length,
+            })}
+          />
         ))}
       </Stack>
       <Inline wrap>

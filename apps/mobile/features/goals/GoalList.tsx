@@ -18,7 +18,7 @@ import { useToggleGoal } from './use-toggle-goal';
 
 interface GoalListProps {
   status: GoalStatus;
-  onEdit: (goal: Goal) => void;
+  onEdit: (goal?: Goal) => void;
 }
 
 export function GoalList({ status, onEdit }: GoalListProps): ReactElement {
@@ -30,9 +30,10 @@ export function GoalList({ status, onEdit }: GoalListProps): ReactElement {
   if (goals.length === 0)
     return (
       <EmptyState
-        icon={completed ? 'award' : 'target'}
+        icon={completed ? 'award' : 'flag'}
         title={t(`empty.${status}`)}
         message={t(`emptyMessage.${status}`)}
+        action={completed ? undefined : { label: t('first'), onPress: onEdit }}
       />
     );
 

@@ -10,7 +10,7 @@ import { colors, space } from '@/constants/tokens';
 import { useVisionImage } from './use-vision-image';
 import { VisionImage } from './VisionImage';
 
-interface GoalRowProps extends Pick<RowProps, 'actions' | 'onPress'> {
+interface GoalRowProps extends Pick<RowProps, 'icon' | 'actions' | 'onPress'> {
   goal: Goal;
   tag?: ReactNode;
 }
@@ -52,5 +52,5 @@ export function GoalRow({ goal, tag, ...row }: GoalRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   details: { paddingVertical: space.xs },
-  image: { alignItems: 'center', padding: 14, paddingTop: space.xs },
+  image: { padding: 14, paddingTop: space.xs },
 });

@@ -14,7 +14,12 @@ export function PinnedGoals(): ReactElement | null {
   return (
     <Section title={t('pinnedGoals')}>
       {pinned.map((goal) => (
-        <GoalRow key={goal.id} goal={goal} onPress={() => navigation.navigate('Goals')} />
+        <GoalRow
+          key={goal.id}
+          goal={goal}
+          icon="flag"
+          onPress={() => navigation.navigate('Goals')}
+        />
       ))}
     </Section>
   );

@@ -20,7 +20,6 @@ export function VisionImage({ uri }: { uri: string }): ReactElement {
 const styles = StyleSheet.create({
   image: {
     width: '100%',
-    maxWidth: 480,
     aspectRatio: 16 / 9,
     borderRadius: radius.tag,
     backgroundColor: colors.sunken,

@@ -10,7 +10,7 @@ import { FieldError } from '@/components/FieldError';
 import { IconButton } from '@/components/IconButton';
 import { Stack } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
-import { colors, radius, space } from '@/constants/tokens';
+import { colors, radius, scalable, space } from '@/constants/tokens';
 import { AreaNumbers } from '@/features/areas/AreaNumbers';
 import { shareText } from '@/features/areas/share-text';
 
@@ -69,7 +69,15 @@ export function OfferCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, borderRadius: radius.row },
+  // Two to a line where they fit, as on a tablet.
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: scalable(330),
+    gap: 0,
+    padding: 0,
+    borderRadius: radius.row,
+  },
   // Tucks the row's own border out of sight, so that it reads as the top of the card.
   heading: { margin: -1 },
   numbers: { marginTop: -space.sm, padding: space.sm, backgroundColor: colors.card },

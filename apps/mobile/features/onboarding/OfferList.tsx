@@ -2,8 +2,9 @@ import { readWeight } from '@habit/core/area-form';
 import type { Offer } from '@habit/core/onboarding';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
-import { Stack } from '@/components/Stack';
+import { Inline, Stack } from '@/components/Stack';
 import { useEditor } from '@/components/use-editor';
 import { OfferCard } from './OfferCard';
 import { OfferSheet } from './OfferSheet';
@@ -23,14 +24,16 @@ export function OfferList({ onboarding }: { onboarding: Onboarding }): ReactElem
 
   return (
     <Stack>
-      {offers.map((offer, index) => (
-        <OfferCard
-          key={offer.areaId}
-          {...{ control, index, offer, weights }}
-          onSwitch={(on) => setChosen(offer, on)}
-          onEdit={() => editor.open(offer)}
-        />
-      ))}
+      <Inline wrap style={styles.cards}>
+        {offers.map((offer, index) => (
+          <OfferCard
+            key={offer.areaId}
+            {...{ control, index, offer, weights }}
+            onSwitch={(on) => setChosen(offer, on)}
+            onEdit={() => editor.open(offer)}
+          />
+        ))}
+      </Inline>
       <Button
         variant="secondary"
         icon="plus"
@@ -46,3 +49,5 @@ export function OfferList({ onboarding }: { onboarding: Onboarding }): ReactElem
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ cards: { alignItems: 'flex-start' } });

@@ -28,7 +28,9 @@ export function Offer({ purchase }: { purchase: Purchase }): ReactElement {
     if (!online) return offline;
     if (!error) return <Loading />;
     const action = { label: t('common:tryAgain'), onPress: () => void refetch() };
-    return <Notice icon="wifi-off" tone="orange" message={describeError(error)} action={action} />;
+    return (
+      <Notice icon="alert-circle" tone="orange" message={describeError(error)} action={action} />
+    );
   }
   if (!data.available) return <Notice icon="info" tone="orange" message={t('unavailable')} />;
   return (

@@ -21,7 +21,7 @@ export function SubscriptionSettings(): ReactElement {
         subtitle={
           date ? t(pro ? 'status.until' : 'status.ended', { date }) : t('status.invitation')
         }
-        trailing={<Icon name="chevron-right" color={colors.textSoft} />}
+        trailing={<Icon name="chevron-right" color={colors.textMuted} />}
         onPress={openPaywall}
       />
     </Section>

@@ -11,7 +11,7 @@ export interface Limit {
   usage: string | undefined;
   /** Those that can't be edited since Pro lapsed. */
   readOnly: ReadonlySet<string>;
-  /** Runs an action that takes a slot or, when there is none, opens the Paywall. */
+  /** Runs an action that takes a slot or, when there is none, says why not and offers Pro. */
   ifRoom(action: () => void): void;
 }
 
@@ -26,9 +26,9 @@ export function useLimit(kind: LimitedKind): Limit {
     usage: pro ? undefined : t('limits.used', { used: active.length, limit }),
     readOnly: readOnlyIds(kind, active, pro),
     ifRoom(action) {
-      if (active.length < limit) action();
-      else if (pro) toast(t('limits.ceiling', { limit }));
-      else openPaywall();
+      if (active.length < limit) return action();
+      toast(t(pro ? 'limits.ceiling' : `limits.free.${kind}`, { limit }));
+      if (!pro) openPaywall();
     },
   };
 }

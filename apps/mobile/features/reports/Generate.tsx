@@ -1,5 +1,7 @@
+import { scoresUntil, within } from '@habit/core/analytics';
 import {
   isSamePeriod,
+  lastDayOf,
   MIN_REPORT_CHECK_INS,
   PERIODS,
   recentPeriods,
@@ -17,6 +19,7 @@ import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/tokens';
 import { refusalOf } from '@/data/api-errors';
+import { useScores } from '@/data/records';
 import { useToday } from '@/data/today';
 import { useGenerateReport } from './queries';
 
@@ -41,6 +44,8 @@ export function Generate({ reports, offline, onOpen }: GenerateProps): ReactElem
   const period = choices[chosen]!;
   const made = reports.find((report) => isSamePeriod(report, period) && report.status !== 'failed');
   const tooFew = refusalOf(error)?.code === 'not_enough_data';
+  const span = { from: period.periodStart, to: lastDayOf(period) };
+  const soFar = within(scoresUntil(useScores(), today), span).length;
   function choose(index: number): void {
     reset();
     setChosen(index);
@@ -78,7 +83,7 @@ export function Generate({ reports, offline, onOpen }: GenerateProps): ReactElem
         />
       )}
       <Text variant="caption" color={colors.textSoft} center>
-        {tooFew ? t('needs', { min: MIN_REPORT_CHECK_INS }) : t('once')}
+        {tooFew ? t('needs', { min: MIN_REPORT_CHECK_INS, soFar }) : t('once')}
       </Text>
     </Card>
   );

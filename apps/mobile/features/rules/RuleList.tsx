@@ -11,15 +11,25 @@ import { toastError } from '@/components/Toast';
 import { useDeleteRecord } from '@/components/use-delete-record';
 import { useRecords, useRecordStore } from '@/data/records';
 import { useLimit } from '@/features/pro/use-limit';
+import { KEPT_RATE_DAYS, KeptRate } from './KeptRate';
+import { useLastCheckIns } from './use-last-check-ins';
 
-export function RuleList({ onEdit }: { onEdit: (rule: Rule) => void }): ReactElement {
+export function RuleList({ onEdit }: { onEdit: (rule?: Rule) => void }): ReactElement {
   const { t } = useTranslation(['rules', 'common']);
   const store = useRecordStore();
   const rules = useRecords('rules');
   const deleteRule = useDeleteRecord('rules', t('common:historyStays'));
   const { usage, readOnly, ifRoom } = useLimit('rules');
+  const checkIns = useLastCheckIns(KEPT_RATE_DAYS);
   if (rules.length === 0)
-    return <EmptyState icon="shield" title={t('rule.empty')} message={t('rule.emptyMessage')} />;
+    return (
+      <EmptyState
+        icon="shield"
+        title={t('rule.empty')}
+        message={t('rule.emptyMessage')}
+        action={{ label: t('rule.first'), onPress: onEdit }}
+      />
+    );
 
   const restore = (id: string): void =>
     ifRoom(() =>
@@ -49,7 +59,9 @@ export function RuleList({ onEdit }: { onEdit: (rule: Rule) => void }): ReactEle
           )
         }
         onPress={() => onEdit(rule)}
-      />
+      >
+        {rule.active && <KeptRate ruleId={rule.id} checkIns={checkIns} />}
+      </Row>
     </SwipeToDelete>
   );
   const active = rules.filter((rule) => rule.active);

@@ -1,4 +1,4 @@
-import { addDays, countTriggers, type Trigger } from '@habit/core';
+import { countTriggers, type Trigger } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,24 +9,27 @@ import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { Tag } from '@/components/Tag';
 import { useDeleteRecord } from '@/components/use-delete-record';
 import { space } from '@/constants/tokens';
-import { useDatedRecords, useRecords } from '@/data/records';
-import { useToday } from '@/data/today';
+import { useRecords } from '@/data/records';
+import { useLastCheckIns } from './use-last-check-ins';
 
 function useCounts(days: number): { days: number; counts: Map<string, number> } {
-  const today = useToday();
-  return {
-    days,
-    counts: countTriggers(useDatedRecords('checkIns', addDays(today, 1 - days), today)),
-  };
+  return { days, counts: countTriggers(useLastCheckIns(days)) };
 }
 
-export function TriggerList({ onEdit }: { onEdit: (trigger: Trigger) => void }): ReactElement {
+export function TriggerList({ onEdit }: { onEdit: (trigger?: Trigger) => void }): ReactElement {
   const { t } = useTranslation(['rules', 'common']);
   const triggers = useRecords('triggers');
   const deleteTrigger = useDeleteRecord('triggers', t('common:historyStays'));
   const spans = [useCounts(7), useCounts(30)];
   if (triggers.length === 0)
-    return <EmptyState icon="zap" title={t('trigger.empty')} message={t('trigger.emptyMessage')} />;
+    return (
+      <EmptyState
+        icon="zap"
+        title={t('trigger.empty')}
+        message={t('trigger.emptyMessage')}
+        action={{ label: t('trigger.first'), onPress: onEdit }}
+      />
+    );
   return (
     <Stack>
       {triggers.map((trigger) => (

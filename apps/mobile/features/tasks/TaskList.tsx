@@ -9,12 +9,19 @@ import { useDeleteRecord } from '@/components/use-delete-record';
 import { TaskRow } from './TaskRow';
 import { useTaskStatuses } from './use-task-statuses';
 
-export function TaskList({ onEdit }: { onEdit: (task: Task) => void }): ReactElement {
+export function TaskList({ onEdit }: { onEdit: (task?: Task) => void }): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
   const statuses = useTaskStatuses();
   const deleteTask = useDeleteRecord('tasks', t('common:historyStays'));
   if (statuses.length === 0)
-    return <EmptyState icon="repeat" title={t('empty')} message={t('emptyMessage')} />;
+    return (
+      <EmptyState
+        icon="repeat"
+        title={t('empty')}
+        message={t('emptyMessage')}
+        action={{ label: t('first'), onPress: onEdit }}
+      />
+    );
 
   const groups = TASK_GROUPS.map((name) => ({
     name,

@@ -1,5 +1,6 @@
 export const affirmations = {
   add: 'Add an affirmation',
+  first: 'Write your first one',
   edit: 'Edit affirmation',
   field: 'Affirmation',
   example: 'I keep the promises I make to myself.',

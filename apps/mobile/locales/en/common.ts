@@ -13,6 +13,10 @@ export const common = {
   limits: {
     used: '{{used}} of {{limit}}',
     ceiling: 'At most {{limit}} can be active. Archive one first.',
+    free: {
+      areas: 'Free has room for {{limit}} areas. Get Pro, or archive one.',
+      rules: 'Free has room for {{limit}} rules. Get Pro, or archive one.',
+    },
     readOnly: 'Read-only',
     readOnlyReason:
       'Without Pro, only your {{limit}} oldest can be edited. Archive some to edit this one.',

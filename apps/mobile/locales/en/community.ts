@@ -110,6 +110,8 @@ export const community = {
       emptyMessage: 'What a moderator hides is kept here, and can be restored.',
     },
     targets: { post: 'Post', comment: 'Comment' },
+    reason_one: '{{reason}}',
+    reason_other: '{{reason}} ({{count}} reports)',
     isHidden: 'Hidden',
     isVisible: 'Still visible',
     hide: 'Hide',

@@ -9,6 +9,7 @@ export const goals = {
     completed: 'Tick a goal when you reach it, and it moves here with the date.',
   },
   add: 'Add a goal',
+  first: 'Set a goal',
   edit: 'Edit goal',
   title: 'Title',
   titleExample: 'Run a half marathon',

@@ -6,7 +6,7 @@ export const home = {
   level: 'Level with your 30-day average',
   first: 'Tap the score to see how it adds up',
   lateInvitation: 'Still up? This check-in counts for yesterday.',
-  invitation: 'How did today go? It takes half a minute.',
+  invitation: 'How did today go? It takes under two minutes.',
   focus: {
     tomorrow:
       'Tomorrow, focus on {{name}}. Going from {{score}} to {{target}} adds {{points}} points.',

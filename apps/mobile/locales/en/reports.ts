@@ -11,7 +11,7 @@ export const reports = {
   open: 'Open report',
   once: 'Once per period. A report also comes by itself after each week and month.',
   notEnough: 'Not enough data yet',
-  needs: 'A report needs {{min}} check-ins in its period.',
+  needs: 'A report needs {{min}} check-ins, and this period has {{soFar}}.',
   yours: 'Your reports',
   empty: 'No reports yet',
   emptyMessage: 'Check in on {{min}} days of a week or a month, and its report can be written.',
@@ -37,8 +37,8 @@ export const reports = {
   byModel: 'Written by the language model {{model}} from your check-ins. It can make mistakes.',
   consent: {
     title: 'Let a language model write',
-    on: '{{model}} words your reports.',
-    off: 'Off: the built-in writer words your reports.',
+    on: '{{model}} writes your reports.',
+    off: 'Off: your reports come from the built-in writer.',
     question: 'Send report data to {{model}}?',
     message:
       "This server's operator chose this model. It gets each report's figures, the names of the areas, rules, tasks and triggers in it, and your prepared responses. It never gets your name, address, wins or mistakes. You can turn this off at any time.",

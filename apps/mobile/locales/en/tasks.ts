@@ -1,5 +1,6 @@
 export const tasks = {
   add: 'Add a task',
+  first: 'Plan your first task',
   edit: 'Edit task',
   empty: 'No tasks yet',
   emptyMessage: 'A task repeats daily, weekly or monthly, and shows in your check-in when due.',
