@@ -5,7 +5,7 @@ import { meanScore, scoreChange } from './score';
 import type { ScoresByDate } from './streak';
 
 export const RANGE_DAYS = { week: 7, month: 30, year: 365 } as const;
-const MIN_WEEKDAY_SAMPLES = 2;
+export const MIN_WEEKDAY_SAMPLES = 2;
 export const MIN_MONTH_SAMPLES = 4;
 export const DRIFT_POINTS = 5;
 /** Seven dates can't hold two samples of a weekday, so weekdays are judged on at least this many. */
