@@ -176,6 +176,10 @@ test('the feed pages, stays readable offline, and forgets what is gone', async (
   await page.context().setOffline(true);
   await expect(device.text(/^Offline/)).toBeVisible();
   await expect(device.button('New post')).toBeHidden();
+  await page.getByRole('radio', { name: 'Bookmarks' }).tap();
+  await expect(device.text('The community needs a connection.')).toBeVisible();
+  await expect(device.button('Try again')).toBeHidden();
+  await page.getByRole('radio', { name: 'Feed' }).tap();
   await page.context().setOffline(false);
   await expect(device.button('New post')).toBeVisible();
 

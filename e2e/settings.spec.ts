@@ -54,7 +54,7 @@ test("an export sends unsent work first, and says so when it can't", async ({
   await device.tap('Back');
   await device.openFromMenu('Settings');
   await device.tap(/^Export everything/);
-  await expect(device.text('No connection – try again')).toBeVisible();
+  await expect(device.text('No connection – try again')).toBeInViewport();
 
   await context.unrouteAll();
   await context.route('**/api/images/*', (route) => route.abort());

@@ -3,11 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { describeError } from '@/components/describe-error';
 import { confirm } from '@/components/Dialog';
-import { FieldError } from '@/components/FieldError';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
+import { toastError } from '@/components/Toast';
 import { colors } from '@/constants/tokens';
 import { isUnreachable } from '@/data/api-errors';
 import { useMemberData, type MemberData } from '@/data/member-context';
@@ -39,7 +38,7 @@ export function ExportRow({ format }: { format: keyof typeof FORMATS }): ReactEl
   const member = useMemberData();
   const today = useToday();
   const { icon, name, type, request } = FORMATS[format];
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending } = useMutation({
     async mutationFn() {
       const count = await sendUnsent(member);
       const { failure } = member.sync.status.getState();
@@ -58,23 +57,21 @@ export function ExportRow({ format }: { format: keyof typeof FORMATS }): ReactEl
           await downloadBytes(member.store.userId, request),
         );
     },
+    onError: toastError,
   });
   return (
-    <>
-      <Row
-        icon={icon}
-        title={t(`export.${format}`)}
-        subtitle={t(`export.${format}Hint`)}
-        trailing={
-          isPending ? (
-            <ActivityIndicator aria-label={t('common:loading')} color={colors.accent} />
-          ) : (
-            <Icon name="download" color={colors.textMuted} />
-          )
-        }
-        onPress={() => !isPending && mutate()}
-      />
-      <FieldError message={error ? describeError(error) : undefined} />
-    </>
+    <Row
+      icon={icon}
+      title={t(`export.${format}`)}
+      subtitle={t(`export.${format}Hint`)}
+      trailing={
+        isPending ? (
+          <ActivityIndicator aria-label={t('common:loading')} color={colors.accent} />
+        ) : (
+          <Icon name="download" color={colors.textMuted} />
+        )
+      }
+      onPress={() => !isPending && mutate()}
+    />
   );
 }

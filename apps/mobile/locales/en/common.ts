@@ -14,8 +14,8 @@ export const common = {
     used: '{{used}} of {{limit}}',
     ceiling: 'At most {{limit}} can be active. Archive one first.',
     free: {
-      areas: 'Free has room for {{limit}} areas. Get Pro, or archive one.',
-      rules: 'Free has room for {{limit}} rules. Get Pro, or archive one.',
+      areas: 'Free has room for {{limit}} areas. Get Pro, or archive some.',
+      rules: 'Free has room for {{limit}} rules. Get Pro, or archive some.',
     },
     readOnly: 'Read-only',
     readOnlyReason:
