@@ -1,5 +1,6 @@
 import { logout, refresh } from '@habit/contract/client';
 import type { SignedIn } from '@habit/contract/operations/auth';
+import { ACCESS_TOKEN_LIFETIME_MS } from '@habit/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { CanceledError } from 'axios';
 import { tokenStorage } from '@/device/tokens';
@@ -13,6 +14,9 @@ export const ANONYMOUS = { anonymous: true };
 // One change of tokens at a time: a late answer must not replace or clear a newer sign-in's cookie.
 const inTurn = createQueue();
 let revoked = false;
+
+const keepTokens = (answer: SignedIn): Promise<void> =>
+  tokenStorage.write({ ...answer, receivedAt: Date.now() });
 
 /** Tokens that outlive their session, by a sign-out offline or a reinstall on iOS, are revoked. */
 async function revokeLeftovers(): Promise<void> {
@@ -47,7 +51,7 @@ export function signInBy(request: () => Promise<SignedIn>): Promise<void> {
     if (currentUserId()) return;
     const answer = await request();
     revoked = false;
-    await tokenStorage.write(answer);
+    await keepTokens(answer);
     await beginSession(answer.user);
   });
 }
@@ -73,7 +77,7 @@ async function refreshTokens(userId: string): Promise<string> {
     // Tabs share the cookie, and another may have signed in as someone else.
     if (answer.user.id !== userId) await endRefusedSession(userId);
     ensureSignedInAs(userId);
-    await tokenStorage.write(answer);
+    await keepTokens(answer);
     return answer.accessToken;
   } catch (error) {
     if (refusalOf(error)?.status === 401) await endRefusedSession(userId, error);
@@ -83,10 +87,11 @@ async function refreshTokens(userId: string): Promise<string> {
 
 let renewal: { userId: string; accessToken: Promise<string> } | undefined;
 
-/** That user's access token: the one held, unless it is `refused`. Requests share one refresh. */
+/** That user's access token: the one held, unless it is old or `refused`. Requests share one refresh. */
 export async function accessTokenOf(userId: string, refused?: string): Promise<string> {
-  const { accessToken, user } = await tokenStorage.read();
-  if (accessToken && accessToken !== refused && user?.id === userId) return accessToken;
+  const { accessToken, user, receivedAt = 0 } = await tokenStorage.read();
+  const young = Date.now() - receivedAt < ACCESS_TOKEN_LIFETIME_MS;
+  if (young && accessToken && accessToken !== refused && user?.id === userId) return accessToken;
   if (renewal?.userId === userId) return renewal.accessToken;
   const own = inTurn(async () => {
     await followDisk();

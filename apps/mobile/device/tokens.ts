@@ -5,6 +5,8 @@ const KEY = 'tokens';
 export interface Tokens {
   accessToken?: string;
   refreshToken?: string;
+  /** By the device's clock. */
+  receivedAt?: number;
   /** Whose they are. */
   user?: { id: string };
 }

@@ -1,7 +1,10 @@
 import * as z from 'zod';
+import { MINUTE_MS } from './dates';
 import { profileFields } from './entities/profile';
 import { id, stamp, visibleLength } from './fields';
 import { problem } from './problems';
+
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
 export const PASSWORD_LENGTH = { min: 12, max: 128 } as const;
 const MAX_PASSWORD_UNITS = 2048;

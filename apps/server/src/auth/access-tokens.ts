@@ -1,15 +1,13 @@
-import { MINUTE_MS } from '@habit/core';
+import { ACCESS_TOKEN_LIFETIME_MS } from '@habit/core';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../context';
 import { notSignedIn } from '../http/errors';
-
-const LIFETIME_MS = 15 * MINUTE_MS;
 
 export function issueAccessToken({ keys, now }: Context, userId: string): Promise<string> {
   return new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)
-    .setExpirationTime(new Date(now() + LIFETIME_MS))
+    .setExpirationTime(new Date(now() + ACCESS_TOKEN_LIFETIME_MS))
     .sign(keys.accessTokens);
 }
 
