@@ -1,7 +1,8 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { Box } from '@/components/plain';
 import { colors } from '@/constants/tokens';
 import { Drawer } from './Drawer';
 import { fetchLaterScreens } from './later';
@@ -32,12 +33,12 @@ export function Shell({ stage }: { stage: Stage }): ReactElement {
       onReady={followRoute}
       onStateChange={followRoute}
     >
-      <View style={styles.shell}>
+      <Box style={styles.shell}>
         {stage === 'member' && <Drawer />}
-        <View role="main" style={styles.screens}>
+        <Box role="main" style={styles.screens}>
           <Navigator stage={stage} />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </NavigationContainer>
   );
 }

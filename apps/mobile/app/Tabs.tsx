@@ -1,9 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '@/components/Icon';
+import { Box } from '@/components/plain';
 import { useJustSaved } from '@/components/SavedTick';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -28,7 +29,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   const justSaved = useJustSaved();
   if (useIsWide()) return null;
   return (
-    <View
+    <Box
       role="tablist"
       style={[styles.bar, justSaved && styles.deaf, { paddingBottom: insets.bottom }]}
     >
@@ -55,7 +56,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius } from '@/constants/tokens';
+import { Box } from './plain';
 
 interface BarProps {
   /** From 0 to 1. */
@@ -13,10 +14,10 @@ interface BarProps {
 /** A horizontal bar. It is a picture of a number, which belongs beside it as text. */
 export function Bar({ share, mark, color = colors.accent }: BarProps): ReactElement {
   return (
-    <View style={styles.track}>
-      <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: color }]} />
-      {mark !== undefined && <View style={[styles.mark, { left: `${mark * 100}%` }]} />}
-    </View>
+    <Box style={styles.track}>
+      <Box style={[styles.fill, { width: `${share * 100}%`, backgroundColor: color }]} />
+      {mark !== undefined && <Box style={[styles.mark, { left: `${mark * 100}%` }]} />}
+    </Box>
   );
 }
 

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '@/constants/tokens';
+import { Box } from './plain';
+import type { BoxProps } from './plain-props';
 import { Text } from './Text';
 
 export function Card({
@@ -8,18 +10,18 @@ export function Card({
   children,
   style,
   ...rest
-}: ViewProps & { title?: string }): ReactElement {
+}: BoxProps & { title?: string }): ReactElement {
   return (
-    <View style={[styles.card, style]} {...rest}>
+    <Box style={[styles.card, style]} {...rest}>
       {title !== undefined && (
-        <View style={styles.band}>
+        <Box style={styles.band}>
           <Text role="heading" aria-level={2} variant="label" center style={styles.title}>
             {title}
           </Text>
-        </View>
+        </Box>
       )}
       {children}
-    </View>
+    </Box>
   );
 }
 

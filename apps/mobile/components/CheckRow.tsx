@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { colors, radius } from '@/constants/tokens';
 import { haptics } from '@/device/haptics';
 import { Icon } from './Icon';
 import { spring, useAnimatedNumber } from './motion';
+import { Box } from './plain';
 import { Row, type RowProps } from './Row';
 
 export interface CheckedProps {
@@ -16,13 +17,13 @@ export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   const scale = useAnimatedNumber(Number(checked));
   useEffect(() => spring(scale, Number(checked)).start(), [checked, scale]);
   return (
-    <View style={[styles.box, checked && styles.checked]}>
+    <Box style={[styles.box, checked && styles.checked]}>
       {checked && (
         <Animated.View style={{ transform: [{ scale }] }}>
           <Icon name="check" size={15} />
         </Animated.View>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, space } from '@/constants/tokens';
+import { Box } from './plain';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,7 +25,7 @@ interface ColumnsProps {
 /** A few upright bars, each with its rounded value above and its label below. */
 export function Columns({ columns, max, height = 56 }: ColumnsProps): ReactElement {
   return (
-    <View style={styles.columns}>
+    <Box style={styles.columns}>
       {columns.map(
         ({ key, label, value, spokenLabel, color = colors.accent, emphasised, onPress }) => {
           const bar =
@@ -33,7 +34,7 @@ export function Columns({ columns, max, height = 56 }: ColumnsProps): ReactEleme
               : { height: Math.max(4, (value / max) * height), backgroundColor: color };
           const content = (
             <>
-              <View style={{ height: height - bar.height }} />
+              <Box style={{ height: height - bar.height }} />
               <Text
                 variant="small"
                 color={value === null ? colors.textMuted : colors.text}
@@ -43,7 +44,7 @@ export function Columns({ columns, max, height = 56 }: ColumnsProps): ReactEleme
               >
                 {value === null ? '–' : Math.round(value)}
               </Text>
-              <View style={[styles.bar, bar]} />
+              <Box style={[styles.bar, bar]} />
               <Text
                 variant="small"
                 color={emphasised ? colors.text : colors.textSoft}
@@ -60,13 +61,13 @@ export function Columns({ columns, max, height = 56 }: ColumnsProps): ReactEleme
               {content}
             </Touchable>
           ) : (
-            <View key={key} accessible role="img" aria-label={spokenLabel} style={styles.column}>
+            <Box key={key} accessible role="img" aria-label={spokenLabel} style={styles.column}>
               {content}
-            </View>
+            </Box>
           );
         },
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { colors, radius, space } from '@/constants/tokens';
 import { useBrowserBack } from '@/device/leaving';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+import { Box } from './plain';
 import { Inline } from './Stack';
 import { Text } from './Text';
 
@@ -40,7 +41,7 @@ export function Dialog(): ReactElement | null {
   if (!question || !answer) return null;
   return (
     <Backdrop label={question.title} onDismiss={() => answer(false)}>
-      <View style={styles.place}>
+      <Box style={styles.place}>
         <ScrollView style={styles.card} contentContainerStyle={styles.content}>
           <Text role="heading" variant="title" center>
             {question.title}
@@ -60,7 +61,7 @@ export function Dialog(): ReactElement | null {
             <Button label={question.action} onPress={() => answer(true)} style={styles.button} />
           </Inline>
         </ScrollView>
-      </View>
+      </Box>
     </Backdrop>
   );
 }

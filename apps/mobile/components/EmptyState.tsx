@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, space } from '@/constants/tokens';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';
+import { Box } from './plain';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -17,7 +18,7 @@ interface EmptyStateProps {
 /** Fills the place of what is empty, offline or failed, and says what to do next. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       <IconSquare name={icon} side={56} />
       <Text role="heading" aria-level={2} variant="title" center style={styles.title}>
         {title}
@@ -28,16 +29,16 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         </Text>
       )}
       {action && <Button style={styles.action} {...action} />}
-    </View>
+    </Box>
   );
 }
 
 export function Loading(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.state}>
+    <Box style={styles.state}>
       <ActivityIndicator aria-label={t('loading')} color={colors.accent} />
-    </View>
+    </Box>
   );
 }
 

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT_SCALE, colors, size, space, titleGlow, washColors } from '@/constants/tokens';
 import { openDrawer } from './drawer-state';
 import { IconButton } from './IconButton';
+import { Box } from './plain';
 import { Text } from './Text';
 import { useIsWide } from './use-is-wide';
 
@@ -35,15 +36,15 @@ export function Header({ title, leading = 'back', trailing, wash }: HeaderProps)
   const { top } = useSafeAreaInsets();
   const wide = useIsWide();
   return (
-    <View style={[styles.header, { paddingTop: top + space.sm }, !wash && styles.ruled]}>
-      <View style={styles.side}>
+    <Box style={[styles.header, { paddingTop: top + space.sm }, !wash && styles.ruled]}>
+      <Box style={styles.side}>
         {leading === 'back' && (
           <IconButton icon="chevron-left" label={t('back')} onPress={() => navigation.goBack()} />
         )}
         {leading === 'menu' && !wide && (
           <IconButton icon="menu" label={t('menu')} bare={wash} onPress={openDrawer} />
         )}
-      </View>
+      </Box>
       <Text
         role="heading"
         variant={wash ? 'washTitle' : 'barTitle'}
@@ -54,8 +55,8 @@ export function Header({ title, leading = 'back', trailing, wash }: HeaderProps)
       >
         {title}
       </Text>
-      <View style={styles.side}>{trailing}</View>
-    </View>
+      <Box style={styles.side}>{trailing}</Box>
+    </Box>
   );
 }
 

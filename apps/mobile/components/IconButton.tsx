@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/tokens';
 import { Icon, type IconName } from './Icon';
+import { Box } from './plain';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends TouchableProps {
@@ -22,9 +23,9 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   return (
     <Touchable aria-label={label} style={[styles.target, style]} {...rest}>
-      <View style={[styles.face, !bare && styles.filled]}>
+      <Box style={[styles.face, !bare && styles.filled]}>
         <Icon name={icon} size={20} color={color} />
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, tones, type Tone } from '@/constants/tokens';
 import { Icon, type IconName } from './Icon';
+import { Box } from './plain';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,14 +21,14 @@ export function Notice({ icon, message, tone = 'neutral', action }: NoticeProps)
   const content = (
     <>
       <Icon name={icon} color={color} />
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <Text variant="caption">{message}</Text>
         {action && (
           <Text variant="control" color={color}>
             {action.label}
           </Text>
         )}
-      </View>
+      </Box>
       {action && <Icon name="chevron-right" color={color} />}
     </>
   );
@@ -36,9 +37,9 @@ export function Notice({ icon, message, tone = 'neutral', action }: NoticeProps)
       {content}
     </Touchable>
   ) : (
-    <View role="status" style={style}>
+    <Box role="status" style={style}>
       {content}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '@/constants/tokens';
 import { Emoji } from './Emoji';
 import type { IconName } from './Icon';
 import { IconSquare } from './IconSquare';
+import { Box } from './plain';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -44,7 +45,7 @@ export function Row({
   const content = (
     <>
       {emoji ? <Emoji>{emoji}</Emoji> : icon && <IconSquare name={icon} />}
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <Text variant="row" color={dimmed ? colors.textSoft : colors.text}>
           {title}
         </Text>
@@ -54,24 +55,24 @@ export function Row({
           </Text>
         ) : null}
         {children}
-      </View>
+      </Box>
       {trailing}
     </>
   );
   return (
-    <View style={styles.row}>
-      <View style={styles.line}>
+    <Box style={styles.row}>
+      <Box style={styles.line}>
         {onPress ? (
           <Touchable onPress={onPress} style={styles.body} pressedStyle={styles.pressed} {...state}>
             {content}
           </Touchable>
         ) : (
-          <View style={styles.body}>{content}</View>
+          <Box style={styles.body}>{content}</Box>
         )}
-        {actions ? <View style={styles.actions}>{actions}</View> : null}
-      </View>
+        {actions ? <Box style={styles.actions}>{actions}</Box> : null}
+      </Box>
       {footer}
-    </View>
+    </Box>
   );
 }
 

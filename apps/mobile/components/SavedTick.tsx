@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { colors, motion, radius } from '@/constants/tokens';
@@ -40,7 +40,8 @@ function Tick(): ReactElement {
 }
 
 export function SavedTick(): ReactElement | null {
-  return useShown() ? <Tick /> : null;
+  // The tick grows from nothing, so what was saved is drawn first.
+  return useDeferredValue(useShown()) ? <Tick /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { colors } from '@/constants/tokens';
+import { Box } from './plain';
 
 const STROKE = 11;
 
@@ -24,8 +25,8 @@ export function ScoreRing({
   };
   const length = 2 * Math.PI * circle.r;
   return (
-    <View style={[styles.ring, { width: side, height: side }]}>
-      <View aria-hidden style={styles.drawing}>
+    <Box style={[styles.ring, { width: side, height: side }]}>
+      <Box aria-hidden style={styles.drawing}>
         <Svg width={side} height={side}>
           <Circle {...circle} stroke={colors.groove} />
           {score ? (
@@ -37,9 +38,9 @@ export function ScoreRing({
             />
           ) : null}
         </Svg>
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, View, type ScrollView } from 'react-native';
+import { Platform, StyleSheet, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/constants/tokens';
 import { AddButton, type AddAction } from './AddButton';
 import { FieldScroll } from './FieldScroll';
 import { Header, Wash, type HeaderProps } from './Header';
 import { KeyboardSafe } from './KeyboardSafe';
+import { Box } from './plain';
 import { useIsWide } from './use-is-wide';
 
 interface ScreenProps extends HeaderProps {
@@ -35,12 +36,12 @@ export function Screen({
   const wide = useIsWide();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined && !wide;
   return (
-    <View style={[styles.screen, { paddingBottom: aboveTabBar ? 0 : insets.bottom }]}>
+    <Box style={[styles.screen, { paddingBottom: aboveTabBar ? 0 : insets.bottom }]}>
       <KeyboardSafe style={styles.fill}>
         {header.wash && <Wash />}
         <Header {...header} />
-        {pinned ? <View style={[styles.column, styles.pinned]}>{pinned}</View> : null}
-        <View style={styles.fill}>
+        {pinned ? <Box style={[styles.column, styles.pinned]}>{pinned}</Box> : null}
+        <Box style={styles.fill}>
           {ownScroll ? (
             children
           ) : (
@@ -54,18 +55,18 @@ export function Screen({
             </FieldScroll>
           )}
           {add && (
-            <View style={[styles.column, styles.add]}>
+            <Box style={[styles.column, styles.add]}>
               <AddButton {...add} />
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
         {footer ? (
-          <View style={styles.footer}>
-            <View style={[styles.column, styles.footerContent]}>{footer}</View>
-          </View>
+          <Box style={styles.footer}>
+            <Box style={[styles.column, styles.footerContent]}>{footer}</Box>
+          </Box>
         ) : null}
       </KeyboardSafe>
-    </View>
+    </Box>
   );
 }
 

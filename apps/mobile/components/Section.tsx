@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/tokens';
+import type { BoxProps } from './plain-props';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 
-interface SectionProps extends ViewProps {
+interface SectionProps extends BoxProps {
   title: string;
   /** At the right of the title: a short note, or a control. */
   aside?: ReactNode;

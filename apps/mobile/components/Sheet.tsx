@@ -8,6 +8,7 @@ import { FieldScroll } from './FieldScroll';
 import { KeyboardSafe } from './KeyboardSafe';
 import { usePresence } from './motion';
 import { Overlays } from './Overlays';
+import { Box } from './plain';
 import { Text } from './Text';
 import { useIsWide } from './use-is-wide';
 import { useSwipeDown } from './use-swipe-down';
@@ -46,13 +47,13 @@ export function Sheet({ open, title, onClose, footer, children }: SheetProps): R
           ]}
         >
           <View {...(!wide && swipe.handlers)}>
-            {!wide && <View style={styles.handle} />}
+            {!wide && <Box style={styles.handle} />}
             <Text role="heading" variant="title" center selectable={false} style={styles.title}>
               {title}
             </Text>
           </View>
           <FieldScroll contentContainerStyle={styles.content}>{children}</FieldScroll>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <Box style={styles.footer}>{footer}</Box> : null}
         </Animated.View>
       </KeyboardSafe>
       {open && <Overlays />}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, scalable, space } from '@/constants/tokens';
 import { Card } from './Card';
+import { Box } from './plain';
 import { Text } from './Text';
 
 export interface Stat {
@@ -14,7 +15,7 @@ export interface Stat {
 /** A row of figures. They wrap when large text needs the room. */
 export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {stats.map(({ label, value, note, color }) => (
         <Card
           key={label}
@@ -36,7 +37,7 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
           )}
         </Card>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { colors, radius, scalable, size, typography } from '@/constants/tokens';
 import { haptics } from '@/device/haptics';
 import { useKeepInView } from './FieldScroll';
 import { IconButton } from './IconButton';
+import { Box } from './plain';
 import { Text } from './Text';
 
 interface StepperProps {
@@ -41,7 +42,7 @@ export function Stepper({
     onStep(direction);
   }
   return (
-    <View style={[styles.frame, focused && styles.focused, invalid && styles.invalid]}>
+    <Box style={[styles.frame, focused && styles.focused, invalid && styles.invalid]}>
       <IconButton
         bare
         icon="minus"
@@ -49,7 +50,7 @@ export function Stepper({
         disabled={disabled || atMin}
         onPress={() => step(-1)}
       />
-      <View style={styles.middle}>
+      <Box style={styles.middle}>
         <Text aria-hidden variant="small" color={colors.textSoft} center style={styles.label}>
           {label}
         </Text>
@@ -78,7 +79,7 @@ export function Stepper({
             {value}
           </Text>
         )}
-      </View>
+      </Box>
       <IconButton
         bare
         icon="plus"
@@ -86,7 +87,7 @@ export function Stepper({
         disabled={disabled || atMax}
         onPress={() => step(1)}
       />
-    </View>
+    </Box>
   );
 }
 

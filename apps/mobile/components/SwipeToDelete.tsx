@@ -1,7 +1,8 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { colors, radius, space } from '@/constants/tokens';
+import { Box } from './plain';
 import { Text } from './Text';
 import { useMeasuredWidth } from './use-measured-width';
 
@@ -32,7 +33,7 @@ export function SwipeToDelete({
       style={styles.scroller}
       contentContainerStyle={width === undefined && styles.unmeasured}
     >
-      <View style={{ width }}>{children}</View>
+      <Box style={{ width }}>{children}</Box>
       {width !== undefined && (
         <Pressable aria-hidden tabIndex={-1} onPress={remove} style={styles.action}>
           <Text variant="control" maxFontSizeMultiplier={1.3}>

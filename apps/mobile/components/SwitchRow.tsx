@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius } from '@/constants/tokens';
 import { haptics } from '@/device/haptics';
 import type { CheckedProps } from './CheckRow';
+import { Box } from './plain';
 import { Row, type RowProps } from './Row';
 
 export function SwitchMark({ checked }: { checked: boolean }): ReactElement {
   return (
-    <View style={[styles.track, checked && styles.on]}>
-      <View style={styles.knob} />
-    </View>
+    <Box style={[styles.track, checked && styles.on]}>
+      <Box style={styles.knob} />
+    </Box>
   );
 }
 

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, typography } from '@/constants/tokens';
+import { PlainText } from './plain';
+import type { PlainTextProps } from './plain-props';
+import { stylePerValue } from './style-per-value';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends PlainTextProps {
   variant?: keyof typeof typography;
   color?: string;
   center?: boolean;
@@ -16,14 +19,15 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   return (
-    <NativeText
+    <PlainText
       maxFontSizeMultiplier={2}
-      style={[styles.text, variants[variant], { color }, center && styles.center, style]}
+      style={[styles.text, variants[variant], inColor(color), center && styles.center, style]}
       {...rest}
     />
   );
 }
 
+export const inColor = stylePerValue((color: string) => ({ color }));
 const variants = StyleSheet.create(typography);
 const styles = StyleSheet.create({
   // Without this a browser won't break a word that is wider than its row.

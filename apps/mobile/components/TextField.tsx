@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, radius, size, space, typography } from '@/constants/tokens';
 import { FieldError } from './FieldError';
 import { useKeepInView } from './FieldScroll';
+import { Box } from './plain';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -38,7 +39,7 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.frame, focused && styles.focused, Boolean(error) && styles.invalid]}>
+      <Box style={[styles.frame, focused && styles.focused, Boolean(error) && styles.invalid]}>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -60,7 +61,7 @@ export function TextField({
           {...input}
         />
         {trailing}
-      </View>
+      </Box>
       {error ? (
         <FieldError message={error} />
       ) : (

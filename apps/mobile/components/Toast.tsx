@@ -1,10 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { colors, radius, size, space } from '@/constants/tokens';
 import { Button } from './Button';
 import { describeError } from './describe-error';
+import { Box } from './plain';
 import { Text } from './Text';
 import { useKeyboardHeight } from './use-keyboard-height';
 
@@ -45,14 +46,14 @@ export function Toast(): ReactElement | null {
     action?.onPress();
   }
   return (
-    <View style={[styles.place, { bottom: bottom + keyboard + LIFT }]}>
-      <View role="alert" style={[styles.toast, !action && styles.untouchable]}>
+    <Box style={[styles.place, { bottom: bottom + keyboard + LIFT }]}>
+      <Box role="alert" style={[styles.toast, !action && styles.untouchable]}>
         <Text variant="control" style={styles.text}>
           {text}
         </Text>
         {action && <Button compact variant="link" label={action.label} onPress={act} />}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors, radius } from '@/constants/tokens';
 import { haptics } from '@/device/haptics';
+import { Box } from '../plain';
 import type { ListProps } from './list-props';
 import { listStyles } from './list-styles';
 
@@ -37,9 +38,9 @@ export default function DraggableList<Item extends { id: string }>({
         data={dropped ?? items}
         keyExtractor={({ id }) => id}
         renderItem={({ item, drag, isActive }) => (
-          <View style={listStyles.cell}>
-            <View style={isActive && styles.lifted}>{renderRow(item, drag)}</View>
-          </View>
+          <Box style={listStyles.cell}>
+            <Box style={isActive && styles.lifted}>{renderRow(item, drag)}</Box>
+          </Box>
         )}
         ListHeaderComponent={header}
         ListFooterComponent={footer}

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { create } from 'zustand';
+import { Box } from '../plain';
 import type { List, ListProps } from './list-props';
 import { listStyles } from './list-styles';
 
@@ -13,7 +14,7 @@ function StillList<Item extends { id: string }>({
   return (
     <FlatList
       data={items}
-      renderItem={({ item }) => <View style={listStyles.cell}>{renderRow(item)}</View>}
+      renderItem={({ item }) => <Box style={listStyles.cell}>{renderRow(item)}</Box>}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={listStyles.content}

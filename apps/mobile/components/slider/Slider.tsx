@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '@/constants/tokens';
+import { StyleSheet } from 'react-native';
+import { colors, fonts, radius, size, space } from '@/constants/tokens';
 import { haptics } from '@/device/haptics';
 import { Bar } from '../Bar';
+import { Box, PlainText } from '../plain';
 import { Inline } from '../Stack';
 import { Text } from '../Text';
 import { TrackInput } from './TrackInput';
@@ -55,17 +56,17 @@ export function Slider({
       onJump={set}
       style={styles.surface}
     >
-      <View style={styles.track}>
+      <Box style={styles.track}>
         <Bar
           share={shareOf(value ?? min)}
           mark={target === undefined ? undefined : shareOf(target)}
           color={color}
         />
-        {previous !== undefined && <View style={[styles.ring, styles.previous, at(previous)]} />}
+        {previous !== undefined && <Box style={[styles.ring, styles.previous, at(previous)]} />}
         {value !== undefined && (
-          <View style={[styles.thumb, { backgroundColor: color }, at(value)]} />
+          <Box style={[styles.thumb, { backgroundColor: color }, at(value)]} />
         )}
-      </View>
+      </Box>
       <Scale min={min} max={max} />
     </TrackInput>
   );
@@ -81,13 +82,13 @@ export function SliderLegend({
 }): ReactElement {
   return (
     <Inline aria-hidden wrap>
-      <View style={styles.targetKey} />
+      <Box style={styles.targetKey} />
       <Text variant="caption" color={colors.textSoft}>
         {target}
       </Text>
       {previous !== undefined && (
         <Inline style={styles.nextKey}>
-          <View style={styles.ring} />
+          <Box style={styles.ring} />
           <Text variant="caption" color={colors.textSoft}>
             {previous}
           </Text>
@@ -100,20 +101,13 @@ export function SliderLegend({
 /** The numbers under the track, so that one tap can be aimed. */
 function Scale({ min, max }: { min: number; max: number }): ReactElement {
   return (
-    <View aria-hidden style={styles.scale}>
+    <Box aria-hidden style={styles.scale}>
       {Array.from({ length: max - min + 1 }, (_, index) => (
-        <Text
-          key={index}
-          variant="small"
-          color={colors.textMuted}
-          center
-          allowFontScaling={false}
-          style={styles.step}
-        >
+        <PlainText key={index} allowFontScaling={false} style={styles.step}>
           {min + index}
-        </Text>
+        </PlainText>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -150,5 +144,12 @@ const styles = StyleSheet.create({
     marginHorizontal: -THUMB / 2,
     marginTop: 2,
   },
-  step: { width: THUMB, fontSize: 11, lineHeight: 15 },
+  step: {
+    width: THUMB,
+    fontFamily: fonts.semibold,
+    fontSize: 11,
+    lineHeight: 15,
+    color: colors.textMuted,
+    textAlign: 'center',
+  },
 });

@@ -1,5 +1,5 @@
 import { useRef, type KeyboardEvent, type PointerEvent, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../plain';
 import { DRAG_SLOP, type TrackInputProps } from './track-input';
 
 const STEP_KEYS: Record<string, number> = {
@@ -84,7 +84,7 @@ export function TrackInput({
       {...{ onPointerDown, onPointerMove, onPointerUp, onKeyDown }}
       onPointerCancel={() => (press.current = null)}
     >
-      <View style={style}>{children}</View>
+      <Box style={style}>{children}</Box>
     </div>
   );
 }

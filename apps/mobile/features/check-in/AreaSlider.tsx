@@ -1,10 +1,11 @@
 import { defaultAreaOf, TOP_SCORE, type AreaQuestion, type LocalDate } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Emoji } from '@/components/Emoji';
 import { FieldError } from '@/components/FieldError';
+import { Box } from '@/components/plain';
 import { Slider } from '@/components/slider/Slider';
 import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -39,7 +40,7 @@ export function AreaSlider({
     <Card style={[styles.card, missing && styles.missing]}>
       <Inline gap="md" style={styles.heading}>
         {area?.emoji ? <Emoji>{area.emoji}</Emoji> : null}
-        <View style={styles.name}>
+        <Box style={styles.name}>
           <Text variant="row">{name}</Text>
           {missing ? (
             <FieldError message={t('missing.area')} />
@@ -50,8 +51,8 @@ export function AreaSlider({
               </Text>
             )
           )}
-        </View>
-        <View aria-hidden>
+        </Box>
+        <Box aria-hidden>
           {/* This holds the place, so that a new value lays out no other card again. */}
           <Text variant="heading" style={styles.widest}>
             00
@@ -63,7 +64,7 @@ export function AreaSlider({
           >
             {value ?? '–'}
           </Text>
-        </View>
+        </Box>
       </Inline>
       <Slider
         label={name}

@@ -1,10 +1,11 @@
 import { explainScore, scoreChange, TOP_SCORE, type CheckIn } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Bar } from '@/components/Bar';
 import { Card } from '@/components/Card';
 import { Emoji } from '@/components/Emoji';
+import { Box } from '@/components/plain';
 import { Inline, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, scalable, space } from '@/constants/tokens';
@@ -24,21 +25,21 @@ function Line({ emoji, name, terms, points }: LineProps): ReactElement {
   return (
     <Inline wrap style={styles.line}>
       {emoji ? <Emoji>{emoji}</Emoji> : null}
-      <View style={styles.name}>
+      <Box style={styles.name}>
         <Text variant="row">{name}</Text>
         {terms !== undefined && (
           <Text variant="caption" color={colors.textSoft}>
             {terms}
           </Text>
         )}
-      </View>
+      </Box>
       {points && (
-        <View style={styles.points}>
+        <Box style={styles.points}>
           <Text variant="control">{t('earned', { points: scoreText(points.earned) })}</Text>
           <Text variant="caption" color={points.lost > 0 ? colors.orange : colors.textSoft}>
             {t('lost', { points: scoreText(points.lost) })}
           </Text>
-        </View>
+        </Box>
       )}
     </Inline>
   );
@@ -74,12 +75,12 @@ export function ScoreBreakdown({ checkIn }: { checkIn: CheckIn }): ReactElement 
         .map(({ areaId, score }) => (
           <Line key={areaId} {...look(areaId)} terms={t('uncounted', { score })} />
         ))}
-      <View accessible role="group" style={styles.total}>
+      <Box accessible role="group" style={styles.total}>
         <Line
           name={t('total')}
           points={{ earned: checkIn.overallScore, lost: scoreChange(100, checkIn.overallScore) }}
         />
-      </View>
+      </Box>
     </Card>
   );
 }
