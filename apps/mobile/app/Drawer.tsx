@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/Backdrop';
 import { closeDrawer, useDrawerOpen } from '@/components/drawer-state';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconSquare } from '@/components/IconSquare';
 import { usePresence } from '@/components/motion';
+import { Box } from '@/components/plain';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsWide } from '@/components/use-is-wide';
@@ -15,7 +16,7 @@ import { colors, radius, size, space } from '@/constants/tokens';
 import { useBrowserBack } from '@/device/leaving';
 import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
 import { DRAWER_ICONS, TAB_ICONS } from './menu';
-import { navigationRef, useRouteName } from './routes';
+import { backToTabs, navigationRef, useRouteName } from './routes';
 
 type Destination = keyof typeof TAB_ICONS | keyof typeof DRAWER_ICONS;
 
@@ -26,12 +27,30 @@ function isTab(name: Destination): name is keyof typeof TAB_ICONS {
 function goTo(name: Destination): void {
   closeDrawer();
   // Only the tabs stay behind a menu entry, however many entries were opened before it.
-  navigationRef.navigate('Tabs', isTab(name) ? { screen: name } : undefined, { pop: true });
+  backToTabs(isTab(name) ? name : undefined);
   if (!isTab(name)) navigationRef.navigate(name);
 }
 
+function Entry({ name, icon }: { name: Destination; icon: IconName }): ReactElement {
+  const { t } = useTranslation();
+  const current = useRouteName((showing) => showing === name);
+  return (
+    <Touchable
+      aria-current={current ? 'page' : undefined}
+      onPress={() => goTo(name)}
+      style={[styles.entry, current && styles.current]}
+      pressedStyle={styles.current}
+    >
+      <IconSquare name={icon} />
+      <Text variant="row" style={styles.label}>
+        {t(`screens.${name}`)}
+      </Text>
+      <Icon name="chevron-right" size={16} color={colors.textMuted} />
+    </Touchable>
+  );
+}
+
 function Menu({ withTabs }: { withTabs: boolean }): ReactElement {
-  const current = useRouteName();
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const entries = Object.entries({ ...(withTabs && TAB_ICONS), ...DRAWER_ICONS }) as [
@@ -48,27 +67,15 @@ function Menu({ withTabs }: { withTabs: boolean }): ReactElement {
         { paddingTop: top + space.xl, paddingBottom: bottom + space.lg },
       ]}
     >
-      <View style={styles.brand}>
+      <Box style={styles.brand}>
         <Wordmark />
-      </View>
+      </Box>
       {entries.map(([name, icon]) => (
-        <Touchable
-          key={name}
-          aria-current={name === current ? 'page' : undefined}
-          onPress={() => goTo(name)}
-          style={[styles.entry, name === current && styles.current]}
-          pressedStyle={styles.current}
-        >
-          <IconSquare name={icon} />
-          <Text variant="row" style={styles.label}>
-            {t(`screens.${name}`)}
-          </Text>
-          <Icon name="chevron-right" size={16} color={colors.textMuted} />
-        </Touchable>
+        <Entry key={name} name={name} icon={icon} />
       ))}
-      <View style={styles.foot}>
+      <Box style={styles.foot}>
         <SyncStatusLine />
-      </View>
+      </Box>
     </ScrollView>
   );
 }
@@ -82,9 +89,9 @@ export function Drawer(): ReactElement | null {
   useBrowserBack(open && !wide ? closeDrawer : undefined);
   if (wide)
     return (
-      <View style={styles.panel}>
+      <Box style={styles.panel}>
         <Menu withTabs />
-      </View>
+      </Box>
     );
   if (!present) return null;
   const translateX = progress.interpolate({ inputRange: [0, 1], outputRange: [-size.sidebar, 0] });

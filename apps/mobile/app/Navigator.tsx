@@ -1,11 +1,10 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { isMotionReduced } from '@/components/motion';
 import { later } from './later';
 import type { Routes } from './routes';
 import { CheckInScreen } from './screens/CheckInScreen';
 import { HistoryScreen } from './screens/HistoryScreen';
+import { screenLayout, stackOptions } from './stack-look';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<Routes>();
@@ -35,9 +34,11 @@ export type Stage = 'signedOut' | 'onboarding' | 'member';
 
 /** `getComponent` leaves a screen's modules unevaluated until it is opened. */
 export function Navigator({ stage }: { stage: Stage }): ReactElement {
-  const animation = Platform.OS === 'web' || isMotionReduced() ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation, cardStyle: styles.card }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, ...stackOptions() }}
+      screenLayout={screenLayout}
+    >
       {stage === 'signedOut' && <Stack.Screen name="Welcome" component={Welcome} />}
       {stage === 'member' && (
         <Stack.Group>
@@ -70,6 +71,3 @@ export function Navigator({ stage }: { stage: Stage }): ReactElement {
     </Stack.Navigator>
   );
 }
-
-// Without this the web's cards grow with their content, and the whole page scrolls.
-const styles = StyleSheet.create({ card: { flex: 1 } });

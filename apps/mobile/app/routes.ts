@@ -1,5 +1,9 @@
 import type { LocalDate } from '@habit/core';
-import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  getFocusedRouteNameFromRoute,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { create } from 'zustand';
 
@@ -39,6 +43,15 @@ declare global {
 
 /** For navigating from outside a screen, such as from the drawer or a notification. */
 export const navigationRef = createNavigationContainerRef<Routes>();
+
+/** Closes all that lies over the tabs. Naming the tab that shows anyway would draw the navigators twice. */
+export function backToTabs(tab?: keyof TabRoutes): void {
+  const tabs = navigationRef.getRootState()?.routes[0];
+  const showing = (tabs && getFocusedRouteNameFromRoute(tabs)) ?? 'Home';
+  navigationRef.navigate('Tabs', tab && tab !== showing ? { screen: tab } : undefined, {
+    pop: true,
+  });
+}
 
 /** The name of the screen on show. It is kept outside React, so that it redraws no navigator. */
 export const useRouteName = create<string | undefined>(() => undefined);

@@ -1,24 +1,18 @@
-import { addDays, daysBetween, lastDates, monthOf, type LocalDate } from './dates';
+import { addDays, DAY_MS, lastDates, type LocalDate } from './dates';
 import { meanScore } from './score';
 
 /** The overall score of every date that has a check-in. */
 export type ScoresByDate = Readonly<Record<LocalDate, number>>;
 
-/** Within a month this needs no parsing, which counts over ten years of dates. */
-function isDayAfter(date: LocalDate, previous: LocalDate): boolean {
-  return monthOf(date) === monthOf(previous)
-    ? Number(date.slice(8)) === Number(previous.slice(8)) + 1
-    : daysBetween(previous, date) === 1;
-}
-
 /** Lengths of the runs of consecutive dates up to `today`, oldest first. */
 function runLengths(scores: ScoresByDate, today: LocalDate): number[] {
   const runs: number[] = [];
-  let previous = '';
+  let previous = NaN;
   for (const date of Object.keys(scores).sort()) {
     if (date > today) break;
-    runs.push(isDayAfter(date, previous) ? (runs.pop() ?? 0) + 1 : 1);
-    previous = date;
+    const start = Date.parse(date);
+    runs.push(start - previous === DAY_MS ? (runs.pop() ?? 0) + 1 : 1);
+    previous = start;
   }
   return runs;
 }

@@ -8,29 +8,28 @@ import { useToday } from '@/data/today';
 import { CheckInForm } from '@/features/check-in/CheckInForm';
 import { DateSwitch } from '@/features/check-in/DateSwitch';
 import { useDateToOpen } from '@/features/check-in/use-date-to-open';
-import { useHasDraft } from '@/features/check-in/use-draft';
 import { dateText, scoreText } from '@/locales/format';
-import type { ScreenProps } from '../routes';
+import { backToTabs, type ScreenProps } from '../routes';
 
 export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): ReactElement {
   const { t } = useTranslation('checkIn');
   const store = useRecordStore();
   const today = useToday();
   const usual = useDateToOpen();
-  const asked = route.params?.date ?? usual;
-  const canOpen = useHasDraft(asked) || isEditable(asked, today);
+  const asked = route.params?.date;
+
+  function open(): { asked: LocalDate | undefined; date: LocalDate; today: LocalDate } {
+    const canOpen = asked && (isEditable(asked, today) || asked in store.drafts.state.getState());
+    return { asked, date: canOpen ? asked : usual, today };
+  }
+
   // Fixed when the form opens: midnight and travel don't move it.
-  const [opened, setOpened] = useState({
-    asked: route.params?.date,
-    date: canOpen ? asked : usual,
-    today,
-  });
-  if (opened.asked !== route.params?.date)
-    setOpened({ asked: route.params?.date, date: canOpen ? asked : usual, today });
+  const [opened, setOpened] = useState(open);
+  if (opened.asked !== asked) setOpened(open());
   const { date } = opened;
 
   function showScore(): void {
-    navigation.popTo('Tabs', { screen: 'Home' });
+    backToTabs('Home');
     showSavedTick();
     if (date !== today)
       toast(

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
+import { useAfterFirstPaint } from '@/components/use-after-first-paint';
 import { useActiveAreas } from '@/data/records';
 import { useToday } from '@/data/today';
 import { AdBanner } from '@/device/AdBanner';
@@ -22,6 +23,7 @@ import { dateText } from '@/locales/format';
 export function HomeScreen(): ReactElement {
   const today = useToday();
   const hasAreas = useActiveAreas().length > 0;
+  const painted = useAfterFirstPaint();
   return (
     <Screen wash leading="menu" title={dateText(today, 'long')} trailing={<SyncIndicator />}>
       {hasAreas ? (
@@ -39,9 +41,13 @@ export function HomeScreen(): ReactElement {
             <FocusHint />
           </Stack>
           <DailyAffirmation />
-          <TodaysTasks />
-          <PinnedGoals />
-          <AdBanner />
+          {painted && (
+            <>
+              <TodaysTasks />
+              <PinnedGoals />
+              <AdBanner />
+            </>
+          )}
         </>
       ) : (
         <>

@@ -1,7 +1,9 @@
 import {
   isLive,
   oldestFirst,
+  taskCompletionId,
   type AnyRecord,
+  type CheckIn,
   type DatedKind,
   type Kind,
   type LocalDate,
@@ -91,6 +93,19 @@ export function datedRecords<K extends DatedKind>(
   to: LocalDate,
 ): RecordOf<K>[] {
   return recordsBetween(monthsBetween(state, kind, from, to), from, to);
+}
+
+/** The latest check-in before a date, among the months that are loaded. */
+export function checkInBefore(state: RecordState, date: LocalDate): CheckIn | undefined {
+  for (const month of monthsBetween(state, 'checkIns', '', date).reverse()) {
+    const found = (liveByDate(month) as CheckIn[]).filter((checkIn) => checkIn.date < date).at(-1);
+    if (found) return found;
+  }
+  return undefined;
+}
+
+export function isTaskDone(state: RecordState, date: LocalDate, taskId: string): boolean {
+  return liveRecord(state, 'taskCompletions', taskCompletionId(date, taskId))?.done ?? false;
 }
 
 export interface UnsentEntry extends Entry {

@@ -2,10 +2,12 @@ import type { AreaQuestion, LocalDate } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Section';
 import { SliderLegend } from '@/components/slider/Slider';
-import { useRecord, useScores } from '@/data/records';
+import { useRecordState } from '@/data/records';
+import { checkInBefore } from '@/data/store/selectors';
 import { haptics } from '@/device/haptics';
 import { AreaSlider } from './AreaSlider';
 import { useAnswer, useChangeAnswers } from './use-draft';
@@ -21,12 +23,12 @@ interface AreasSectionProps {
 
 /** The scores of the latest check-in before a date, by area. */
 function usePreviousScores(date: LocalDate): Record<string, number> {
-  const latest = Object.keys(useScores()).reduce(
-    (found, each) => (each < date && each > found ? each : found),
-    '',
-  );
-  return Object.fromEntries(
-    useRecord('checkIns', latest)?.scores.map(({ areaId, score }) => [areaId, score]) ?? [],
+  return useRecordState(
+    useShallow((state) =>
+      Object.fromEntries(
+        checkInBefore(state, date)?.scores.map(({ areaId, score }) => [areaId, score]) ?? [],
+      ),
+    ),
   );
 }
 

@@ -3,17 +3,15 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError } from '@/components/describe-error';
-import { confirm } from '@/components/Dialog';
 import { FieldError } from '@/components/FieldError';
-import { FooterButtons } from '@/components/FooterButtons';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
-import { toastError } from '@/components/Toast';
 import { useAfterFirstPaint } from '@/components/use-after-first-paint';
 import { useRecordStore } from '@/data/records';
 import { NoAreas } from '@/features/home/NoAreas';
 import { dateText } from '@/locales/format';
 import { AreasSection } from './AreasSection';
+import { CheckInButtons } from './CheckInButtons';
 import { findGap } from './find-gap';
 import { LiveScore } from './LiveScore';
 import { MoodSection } from './MoodSection';
@@ -22,7 +20,7 @@ import { RulesSection } from './RulesSection';
 import { saveCheckIn } from './save-check-in';
 import { TasksSection } from './TasksSection';
 import { TriggersSection } from './TriggersSection';
-import { currentDraft, useHasDraft } from './use-draft';
+import { currentDraft } from './use-draft';
 import { useQuestions } from './use-questions';
 import { useScrollToPlace } from './use-scroll-to-place';
 
@@ -44,10 +42,9 @@ export function CheckInForm({
   onSaved,
   onCancelled,
 }: CheckInFormProps): ReactElement {
-  const { t } = useTranslation(['checkIn', 'common']);
+  const { t } = useTranslation('checkIn');
   const store = useRecordStore();
   const questions = useQuestions(date, today);
-  const hasDraft = useHasDraft(date);
   const { scrollRef, contentRef, placeRef, scrollTo } = useScrollToPlace();
   const [failures, setFailures] = useState(0);
   const [diskFailure, setDiskFailure] = useState<string>();
@@ -76,20 +73,6 @@ export function CheckInForm({
     );
   }
 
-  async function cancel(): Promise<void> {
-    if (!hasDraft) return onCancelled();
-    if (
-      !(await confirm({
-        title: t('discardTitle'),
-        message: t('discardMessage'),
-        action: t('common:discard'),
-        cancel: t('common:keepEditing'),
-      }))
-    )
-      return;
-    store.drafts.put(date, undefined).then(onCancelled, toastError);
-  }
-
   if (questions.areas.length === 0)
     return (
       <Screen title={title}>
@@ -101,12 +84,7 @@ export function CheckInForm({
     <>
       <FieldError message={diskFailure} />
       <LiveScore date={date} areas={questions.areas} required={required} />
-      <FooterButtons
-        onCancel={cancel}
-        cancelLabel={hasDraft ? t('common:discard') : undefined}
-        onSave={save}
-        failures={failures}
-      />
+      <CheckInButtons date={date} failures={failures} onSave={save} onCancelled={onCancelled} />
     </>
   );
   return (

@@ -1,20 +1,21 @@
-import { taskCompletionId, type LocalDate, type Task } from '@habit/core';
+import type { LocalDate, Task } from '@habit/core';
 import type { ReactElement } from 'react';
 import { CheckRow } from '@/components/CheckRow';
-import { useRecord } from '@/data/records';
+import { useRecord, useRecordState } from '@/data/records';
+import { isTaskDone } from '@/data/store/selectors';
 
 interface TaskCheckProps {
   date: LocalDate;
   task: Task;
   /** A tick that isn't saved yet; without one, the stored completion shows. */
   ticked?: boolean;
-  onChange: (done: boolean) => void;
+  onChange: (taskId: string, done: boolean) => void;
 }
 
 export function TaskCheck({ date, task, ticked, onChange }: TaskCheckProps): ReactElement {
   const area = useRecord('areas', task.areaId ?? '');
-  const stored = useRecord('taskCompletions', taskCompletionId(date, task.id));
-  const done = ticked ?? stored?.done ?? false;
+  const stored = useRecordState((state) => isTaskDone(state, date, task.id));
+  const done = ticked ?? stored;
   return (
     <CheckRow
       title={task.title}
@@ -22,7 +23,7 @@ export function TaskCheck({ date, task, ticked, onChange }: TaskCheckProps): Rea
       icon="repeat"
       dimmed={done}
       checked={done}
-      onChange={onChange}
+      onChange={(isDone) => onChange(task.id, isDone)}
     />
   );
 }

@@ -19,17 +19,13 @@ export function TasksSection({
     useShallow((draft) => draft.tasks),
   );
   const change = useChangeAnswers(date);
+  const tick = (taskId: string, done: boolean): void =>
+    change((draft) => ({ tasks: { ...draft.tasks, [taskId]: done } }));
   if (tasks.length === 0) return null;
   return (
     <Section title={t('tasks')}>
       {tasks.map((task) => (
-        <TaskCheck
-          key={task.id}
-          date={date}
-          task={task}
-          ticked={ticks[task.id]}
-          onChange={(done) => change((draft) => ({ tasks: { ...draft.tasks, [task.id]: done } }))}
-        />
+        <TaskCheck key={task.id} date={date} task={task} ticked={ticks[task.id]} onChange={tick} />
       ))}
     </Section>
   );

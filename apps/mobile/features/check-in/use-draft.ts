@@ -1,4 +1,4 @@
-import { draftFrom, type Draft, type LocalDate } from '@habit/core';
+import { draftFrom, type CheckIn, type Draft, type LocalDate } from '@habit/core';
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { toastError } from '@/components/Toast';
@@ -6,12 +6,18 @@ import { useRecordStore } from '@/data/records';
 import type { RecordStore } from '@/data/store/record-store';
 import { liveRecord } from '@/data/store/selectors';
 
+const BLANK = draftFrom(undefined);
+// Every question reads the answers at every change, so a saved day is turned into them once.
+const savedAnswers = new WeakMap<CheckIn, Draft>();
+
 /** The form's answers: the draft if one was begun, else what is saved. */
 export function currentDraft(store: RecordStore, date: LocalDate): Draft {
-  return (
-    store.drafts.state.getState()[date] ??
-    draftFrom(liveRecord(store.state.getState(), 'checkIns', date))
-  );
+  const begun = store.drafts.state.getState()[date];
+  if (begun) return begun;
+  const saved = liveRecord(store.state.getState(), 'checkIns', date);
+  if (!saved) return BLANK;
+  if (!savedAnswers.has(saved)) savedAnswers.set(saved, draftFrom(saved));
+  return savedAnswers.get(saved)!;
 }
 
 /** Reads one part of the answers, so that moving a slider draws nothing else again. */

@@ -1,4 +1,4 @@
-import { monthOf } from '@habit/core';
+import { addDays, monthOf } from '@habit/core';
 import { searchNotes } from '@habit/core/note-search';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -8,12 +8,15 @@ import { EmptyState, Loading } from '@/components/EmptyState';
 import { listContent } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useAfterFirstPaint } from '@/components/use-after-first-paint';
 import { colors, space } from '@/constants/tokens';
 import { useDatedRecords } from '@/data/records';
 import { useToday } from '@/data/today';
 import { dateText } from '@/locales/format';
 import { HistoryRow } from './HistoryRow';
 import { useWholeHistory } from './use-whole-history';
+
+const DAYS_IN_VIEW = 12;
 
 function NothingToList({ searching }: { searching: boolean }): ReactElement {
   const { t } = useTranslation(['history', 'home']);
@@ -33,8 +36,11 @@ function NothingToList({ searching }: { searching: boolean }): ReactElement {
 /** Every day up to today that matches, newest first, under its month. */
 export function HistoryList({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('history');
-  const whole = useWholeHistory();
-  const found = searchNotes(useDatedRecords('checkIns', '', useToday()), query).reverse();
+  const today = useToday();
+  const painted = useAfterFirstPaint();
+  const whole = useWholeHistory() && painted;
+  const from = painted ? '' : addDays(today, -DAYS_IN_VIEW);
+  const found = searchNotes(useDatedRecords('checkIns', from, today), query).reverse();
   const searching = query.trim() !== '';
   const count = (
     <Text role="status" variant="caption" color={colors.textSoft}>
@@ -60,7 +66,7 @@ export function HistoryList({ query }: { query: string }): ReactElement {
       ListHeaderComponent={searching && whole && found.length > 0 ? count : null}
       ListEmptyComponent={whole ? <NothingToList searching={searching} /> : null}
       ListFooterComponent={whole ? null : <Loading />}
-      initialNumToRender={12}
+      initialNumToRender={DAYS_IN_VIEW}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listContent}

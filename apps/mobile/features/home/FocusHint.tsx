@@ -1,5 +1,5 @@
 import { addDays, mostToGain } from '@habit/core';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { useDatedRecords, useRecordsById } from '@/data/records';
@@ -10,7 +10,7 @@ import { scoreText } from '@/locales/format';
 export function FocusHint(): ReactElement | null {
   const { t } = useTranslation('home');
   const today = useToday();
-  const latest = useDatedRecords('checkIns', addDays(today, -1), today).at(-1);
+  const latest = useDeferredValue(useDatedRecords('checkIns', addDays(today, -1), today)).at(-1);
   const gain = latest && mostToGain(latest.scores);
   const area = useRecordsById('areas').get(gain?.areaId ?? '');
   if (!latest || !gain || !area) return null;

@@ -1,6 +1,6 @@
 import { isEditable, lastDates, type LocalDate } from '@habit/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
@@ -13,7 +13,7 @@ import { dateText } from '@/locales/format';
 export function LastSevenDays(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const scores = useScores();
+  const scores = useDeferredValue(useScores());
   const today = useToday();
 
   function columnFor(date: LocalDate): Column {

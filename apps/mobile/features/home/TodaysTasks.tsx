@@ -7,10 +7,11 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { toastError } from '@/components/Toast';
 import { colors } from '@/constants/tokens';
-import { useDatedRecords, useRecordStore } from '@/data/records';
+import { useRecordState, useRecordStore } from '@/data/records';
+import { isTaskDone } from '@/data/store/selectors';
 import { useToday } from '@/data/today';
 import { TaskCheck } from '@/features/check-in/TaskCheck';
-import { useQuestions } from '@/features/check-in/use-questions';
+import { useTasksOn } from '@/features/check-in/use-questions';
 import { useMainDate } from './use-main-date';
 
 export function TodaysTasks(): ReactElement {
@@ -20,9 +21,10 @@ export function TodaysTasks(): ReactElement {
   // After midnight the button may still be for yesterday, and then so are the tasks.
   const date = useMainDate();
   const today = useToday();
-  const rows = useDatedRecords('taskCompletions', date, date);
-  const { tasks } = useQuestions(date, today);
-  const done = tasks.filter(({ id }) => rows.some((row) => row.taskId === id && row.done)).length;
+  const tasks = useTasksOn(date, today);
+  const done = useRecordState(
+    (state) => tasks.filter(({ id }) => isTaskDone(state, date, id)).length,
+  );
 
   function tick(taskId: string, isDone: boolean): void {
     store
@@ -46,12 +48,7 @@ export function TodaysTasks(): ReactElement {
       aside={tasks.length > 0 ? t('tasksDone', { done, count: tasks.length }) : undefined}
     >
       {tasks.map((task) => (
-        <TaskCheck
-          key={task.id}
-          date={date}
-          task={task}
-          onChange={(isDone) => tick(task.id, isDone)}
-        />
+        <TaskCheck key={task.id} date={date} task={task} onChange={tick} />
       ))}
       {tasks.length === 0 && (
         <Row
