@@ -299,6 +299,24 @@ test('an account deleted elsewhere is cleared from the device', async ({ device,
   expect(await sessionsOf(server, member)).toEqual([]);
 });
 
+test('entries that wait for a new sign-in are cleared once their account is deleted', async ({
+  device,
+  server,
+}) => {
+  const member = await device.start({ days: 3 });
+  await server.context.database.query('delete from sessions where user_id = $1', [member.id]);
+  const asked = device.page.waitForResponse('**/auth/deleted');
+  await device.page.reload();
+  await expect(device.text(EXPIRED)).toBeVisible();
+  expect(await (await asked).json()).toEqual({ deleted: false });
+  expect(await storedKeysOf(device, member)).not.toEqual([]);
+
+  await member.delete('/me');
+  await device.comeToForeground();
+  await expect(device.text(/^This account was deleted/)).toBeVisible();
+  expect(await storedKeysOf(device, member)).toEqual([]);
+});
+
 test('a request under way when another tab changes account is neither sent as nor stored for the new one', async ({
   device,
   page,

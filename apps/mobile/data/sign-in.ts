@@ -5,6 +5,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { CanceledError } from 'axios';
 import { tokenStorage } from '@/device/tokens';
 import { refusalOf } from './api-errors';
+import { removeDeletedAccounts } from './deleted-accounts';
 import { createQueue } from './queue';
 import { beginSession, currentUserId, endSession, followDisk, useSession } from './session';
 import { createSyncScheduler } from './sync/scheduler';
@@ -32,7 +33,7 @@ async function revokeLeftovers(): Promise<void> {
 
 /** So signing out is only `endSession`, and never waits for the network. */
 export function revokeWhenSignedOut(): void {
-  const revoking = createSyncScheduler(() => inTurn(revokeLeftovers));
+  const revoking = createSyncScheduler(() => inTurn(revokeLeftovers).then(removeDeletedAccounts));
   const revokeIf = (ready: boolean): void => void (ready && !currentUserId() && revoking.syncNow());
   onlineManager.subscribe(revokeIf);
   focusManager.subscribe(revokeIf);

@@ -14,6 +14,11 @@ export function userPrefix(userId: string): string {
   return `user/${userId}/`;
 }
 
+export async function usersWithData(storage: Storage): Promise<string[]> {
+  const ids = (await storage.keys()).flatMap((key) => /^user\/([^/]+)\//.exec(key)?.[1] ?? []);
+  return [...new Set(ids)];
+}
+
 export async function removeUserData(storage: Storage, userId: string): Promise<void> {
   await storage.remove((await storage.keys()).filter((key) => key.startsWith(userPrefix(userId))));
 }

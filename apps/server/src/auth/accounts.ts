@@ -18,10 +18,13 @@ const ACCOUNT_SQL = `select ${rowAsJson(users)} as "user",
   exists (select from areas where user_id = $1) as onboarded
   from users where id = $1`;
 
+export async function isDeleted({ db }: Context, userId: string): Promise<boolean> {
+  return (await db.$count(deletedAccounts, eq(deletedAccounts.id, userId))) > 0;
+}
+
 /** The 401 for a token whose user is gone. Only a deletion on record tells devices to clear themselves. */
-export async function missingAccount({ db }: Context, userId: string): Promise<ApiError> {
-  const deleted = await db.$count(deletedAccounts, eq(deletedAccounts.id, userId));
-  return deleted
+export async function missingAccount(context: Context, userId: string): Promise<ApiError> {
+  return (await isDeleted(context, userId))
     ? new ApiError(401, { code: 'account_deleted', message: 'This account has been deleted' })
     : notSignedIn();
 }

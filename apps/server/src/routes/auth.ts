@@ -1,7 +1,7 @@
 import { authOperations, type SignedIn } from '@habit/contract/operations/auth';
 import { addressChangeNeedsPassword } from '@habit/core';
 import type { Response } from 'express';
-import { loadAccount, toUser } from '../auth/accounts';
+import { isDeleted, loadAccount, toUser } from '../auth/accounts';
 import { findByLink, prepareMail } from '../auth/mail-tokens';
 import { demandPassword, userWithCredentials } from '../auth/password-checks';
 import { hashPassword, replacePassword } from '../auth/passwords';
@@ -38,6 +38,10 @@ function routesOf(context: Context): Route[] {
       await endSession(context, presentedRefreshToken(request, body.refreshToken));
       clearRefreshCookie(context, response);
     }),
+
+    publicRoute(authOperations.isAccountDeleted, async ({ body }) => ({
+      deleted: await isDeleted(context, body.userId),
+    })),
 
     publicRoute(authOperations.requestMagicLink, async ({ body, request }) =>
       sendMail(context, await prepareMail(context, request, body.email)),

@@ -12,6 +12,7 @@ const PUBLIC = [
   'POST /auth/login',
   'POST /auth/refresh',
   'POST /auth/logout',
+  'POST /auth/deleted',
   'POST /auth/magic',
   'POST /auth/magic/preview',
   'POST /auth/magic/redeem',

@@ -71,6 +71,14 @@ export const authOperations = {
     public: true,
     body: z.object({ refreshToken }),
   },
+  isAccountDeleted: {
+    method: 'post',
+    path: '/auth/deleted',
+    summary: 'For a device that holds entries of an account, but is no longer signed in to it',
+    public: true,
+    body: z.object({ userId: userSchema.shape.id }),
+    response: z.object({ deleted: z.boolean() }),
+  },
   requestMagicLink: {
     method: 'post',
     path: '/auth/magic',
