@@ -26,11 +26,13 @@ export function showSavedTick(): void {
 function Tick(): ReactElement {
   const scale = useAnimatedNumber(0);
   useEffect(() => {
-    Animated.sequence([
+    const animation = Animated.sequence([
       spring(scale, 1),
       Animated.delay(HELD_MS),
       glide(scale, 0, motion.close),
-    ]).start(() => useShown.setState(false));
+    ]);
+    animation.start(() => useShown.setState(false));
+    return () => animation.stop();
   }, [scale]);
   return (
     <Animated.View style={[styles.circle, { transform: [{ scale }] }]}>
