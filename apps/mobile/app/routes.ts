@@ -2,6 +2,7 @@ import type { LocalDate } from '@habit/core';
 import {
   createNavigationContainerRef,
   getFocusedRouteNameFromRoute,
+  StackActions,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -46,11 +47,10 @@ export const navigationRef = createNavigationContainerRef<Routes>();
 
 /** Closes all that lies over the tabs. Naming the tab that shows anyway would draw the navigators twice. */
 export function backToTabs(tab?: keyof TabRoutes): void {
-  const tabs = navigationRef.getRootState()?.routes[0];
+  const [tabs, covering] = navigationRef.getRootState()?.routes ?? [];
   const showing = (tabs && getFocusedRouteNameFromRoute(tabs)) ?? 'Home';
-  navigationRef.navigate('Tabs', tab && tab !== showing ? { screen: tab } : undefined, {
-    pop: true,
-  });
+  if (tab && tab !== showing) navigationRef.navigate('Tabs', { screen: tab }, { pop: true });
+  else if (covering) navigationRef.dispatch(StackActions.popToTop());
 }
 
 /** The name of the screen on show. It is kept outside React, so that it redraws no navigator. */

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { followReducedMotion } from '@/components/motion';
 import { toast } from '@/components/Toast';
 import { connectApi } from '@/data/api';
-import { restoreSession } from '@/data/session';
+import { restoreSession, SESSION_KEY } from '@/data/session';
 import { SET_ASIDE } from '@/data/stored-value';
 import { followClock } from '@/data/today';
 import { followConnectivity } from '@/device/connectivity';
@@ -14,7 +14,7 @@ import { restartOnZoneChange } from '@/device/time-zone';
 import { removeLeftoverFiles } from '@/features/goals/leftover-files';
 import { startTranslations } from '@/locales';
 
-const UNREADABLE_SESSION = `session${SET_ASIDE}`;
+const UNREADABLE_SESSION = SESSION_KEY + SET_ASIDE;
 
 /** Opens what the device holds. It can be tried again if the disk fails. */
 export async function openSession(): Promise<void> {

@@ -6,7 +6,7 @@ import { removeUserData } from './storage';
 import { readValue, updateValue, writeValue } from './stored-value';
 import { openRecordStore, type RecordStore } from './store/record-store';
 
-const SESSION_KEY = 'session';
+export const SESSION_KEY = 'session';
 
 /** Why the server ended the last sign-in. */
 export type Ending = { reason: 'expired'; email: string | null } | { reason: 'deleted' };

@@ -6,19 +6,17 @@ import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, radius, size, space } from '@/constants/tokens';
 import { useIsPro } from '@/data/member';
-import { usePaywall } from '@/features/pro/use-paywall';
 
 /** The free tier's banner. No ad network is connected, so it draws a plain placeholder. */
-export function AdBanner(): ReactElement | null {
+export function AdBanner({ onRemove }: { onRemove: () => void }): ReactElement | null {
   const { t } = useTranslation('pro');
-  const openPaywall = usePaywall();
   if (useIsPro()) return null;
   return (
     <Inline wrap style={styles.banner}>
       <Text variant="caption" color={colors.textMuted}>
         {t('ad.label')}
       </Text>
-      <Button compact variant="link" label={t('ad.remove')} onPress={openPaywall} />
+      <Button compact variant="link" label={t('ad.remove')} onPress={onRemove} />
     </Inline>
   );
 }

@@ -16,6 +16,7 @@ import { LastSevenDays } from '@/features/home/LastSevenDays';
 import { NoAreas } from '@/features/home/NoAreas';
 import { ScoreHero } from '@/features/home/ScoreHero';
 import { TodaysTasks } from '@/features/home/TodaysTasks';
+import { usePaywall } from '@/features/pro/use-paywall';
 import { SyncIndicator } from '@/features/sync/SyncIndicator';
 import { SyncNotices } from '@/features/sync/SyncNotices';
 import { dateText } from '@/locales/format';
@@ -23,6 +24,7 @@ import { dateText } from '@/locales/format';
 export function HomeScreen(): ReactElement {
   const today = useToday();
   const hasAreas = useActiveAreas().length > 0;
+  const openPaywall = usePaywall();
   const painted = useAfterFirstPaint();
   return (
     <Screen wash leading="menu" title={dateText(today, 'long')} trailing={<SyncIndicator />}>
@@ -45,7 +47,7 @@ export function HomeScreen(): ReactElement {
             <>
               <TodaysTasks />
               <PinnedGoals />
-              <AdBanner />
+              <AdBanner onRemove={openPaywall} />
             </>
           )}
         </>

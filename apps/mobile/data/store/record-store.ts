@@ -1,4 +1,5 @@
 import { addDays, localDateOf, monthOf, type Kind, type ScoresByDate } from '@habit/core';
+import { groupBy } from '@habit/core/group-by';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createDrafts, type Drafts } from '../drafts';
 import { createQueue, type Queue } from '../queue';
@@ -123,11 +124,7 @@ export async function openRecordStore(
 
   async function changeEntries(changes: EntryChange[]): Promise<void> {
     if (changes.length === 0) return;
-    const byBucket = new Map<string, EntryChange[]>();
-    for (const each of changes) {
-      const name = bucketName(each.kind, each.id);
-      if (!byBucket.get(name)?.push(each)) byBucket.set(name, [each]);
-    }
+    const byBucket = groupBy(changes, ({ kind, id }) => bucketName(kind, id));
     await inTurn(async () => {
       const written: Record<string, Bucket> = {};
       try {

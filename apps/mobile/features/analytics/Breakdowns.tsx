@@ -1,7 +1,8 @@
 import type { Area, CheckIn, Trigger } from '@habit/core';
 import { useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Loading } from '@/components/EmptyState';
+import { Box } from '@/components/plain';
 import { Inline, Stack } from '@/components/Stack';
 import { scalable } from '@/constants/tokens';
 import { AreasCard } from './AreasCard';
@@ -23,9 +24,9 @@ export function Breakdowns(props: BreakdownsProps): ReactElement {
   return (
     <>
       <Inline wrap gap="lg" style={styles.columns}>
-        <View style={styles.column}>
+        <Box style={styles.column}>
           {checkIns ? <AreasCard checkIns={checkIns} areas={areas} /> : <Loading />}
-        </View>
+        </Box>
         <Stack gap="lg" style={styles.column}>
           <WeekdaysCard {...scores} />
           {checkIns && <TriggersCard checkIns={checkIns} triggers={triggers} />}

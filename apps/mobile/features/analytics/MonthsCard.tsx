@@ -7,9 +7,10 @@ import {
 } from '@habit/core/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
+import { Box } from '@/components/plain';
 import { Inline } from '@/components/Stack';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
@@ -28,8 +29,8 @@ function MonthRow({ month, average, samples, change, drifted }: MonthAverage): R
   const { t } = useTranslation('analytics');
   const changeColor = drifted ? colors.orange : (change ?? 0) > 0 ? colors.green : colors.textSoft;
   return (
-    <View role="row" style={[styles.row, styles.ruled]}>
-      <View role="rowheader" style={styles.month}>
+    <Box role="row" style={[styles.row, styles.ruled]}>
+      <Box role="rowheader" style={styles.month}>
         <Inline wrap style={styles.name}>
           <Text variant="row">{formatDate(`${month}-01`, t('dates.monthRow'))}</Text>
           {drifted && <Tag tone="orange" label={t('months.drifted')} />}
@@ -37,14 +38,14 @@ function MonthRow({ month, average, samples, change, drifted }: MonthAverage): R
         <Text variant="caption" color={colors.textSoft}>
           {t('checkIns', { count: samples })}
         </Text>
-      </View>
+      </Box>
       <Text role="cell" variant="row" style={styles.figure}>
         {scoreText(average)}
       </Text>
       <Text role="cell" variant="row" color={changeColor} style={styles.figure}>
         {change === null ? scoreText(null) : changeText(change)}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -56,8 +57,8 @@ function MonthTable({ history, span }: ScoresProps): ReactElement {
     .filter(({ month }, index) => index < MIN_ROWS || month >= monthOf(span.from));
   return (
     <>
-      <View role="table" aria-label={t('months.title')}>
-        <View role="row" style={[styles.row, styles.head]}>
+      <Box role="table" aria-label={t('months.title')}>
+        <Box role="row" style={[styles.row, styles.head]}>
           <Text role="columnheader" variant="small" color={colors.textSoft} style={styles.month}>
             {t('months.month')}
           </Text>
@@ -72,11 +73,11 @@ function MonthTable({ history, span }: ScoresProps): ReactElement {
               {t(`months.${name}`)}
             </Text>
           ))}
-        </View>
+        </Box>
         {months.map((month) => (
           <MonthRow key={month.month} {...month} />
         ))}
-      </View>
+      </Box>
       <Footnote>{t('months.note', { points: DRIFT_POINTS, samples: MIN_MONTH_SAMPLES })}</Footnote>
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
+import { Box } from '@/components/plain';
 import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useMeasuredWidth } from '@/components/use-measured-width';
@@ -17,7 +18,7 @@ const TREND_DAYS = 30;
 function Key({ label, color }: { label: string; color: string }): ReactElement {
   return (
     <Inline style={styles.key}>
-      <View style={[styles.stroke, { backgroundColor: color }]} />
+      <Box style={[styles.stroke, { backgroundColor: color }]} />
       <Text variant="caption" color={colors.textSoft} style={styles.key}>
         {label}
       </Text>

@@ -1,9 +1,10 @@
 import type { Area } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Emoji } from '@/components/Emoji';
+import { Box } from '@/components/plain';
 import { DragHandle } from '@/components/reorder/DragHandle';
 import { Inline } from '@/components/Stack';
 import { Tag } from '@/components/Tag';
@@ -30,7 +31,7 @@ export function AreaRow({ area, share, readOnly, drag, onPress }: AreaRowProps):
       <Touchable onPress={onPress} style={styles.body} pressedStyle={styles.pressed}>
         <Emoji>{area.emoji}</Emoji>
         <Inline wrap style={styles.content}>
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text variant="row" style={styles.name}>
               {area.name}
             </Text>
@@ -38,17 +39,17 @@ export function AreaRow({ area, share, readOnly, drag, onPress }: AreaRowProps):
               {t('numbers', { target: area.target, weight: area.weight })}
             </Text>
             {readOnly && <Tag tone="orange" label={t('common:limits.readOnly')} />}
-          </View>
+          </Box>
           {summary && (
-            <View role="img" aria-label={summary} style={styles.week}>
+            <Box role="img" aria-label={summary} style={styles.week}>
               <WeekBars days={days} target={area.target} height={26} barWidth={4} />
-            </View>
+            </Box>
           )}
-          <View role="img" aria-label={t('share', { share })}>
+          <Box role="img" aria-label={t('share', { share })}>
             <Text variant="row" style={styles.share}>
               {share}
             </Text>
-          </View>
+          </Box>
         </Inline>
       </Touchable>
       <DragHandle drag={drag} />

@@ -2,8 +2,9 @@ import type { Area } from '@habit/core';
 import type { AreaDay } from '@habit/core/area-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
+import { Box } from '@/components/plain';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/tokens';
@@ -14,7 +15,7 @@ import { WeekBars } from './WeekBars';
 
 function Labels({ labels, color }: { labels: string[]; color?: string }): ReactElement {
   return (
-    <View style={styles.labels}>
+    <Box style={styles.labels}>
       {labels.map((label, index) => (
         <Text
           key={index}
@@ -27,7 +28,7 @@ function Labels({ labels, color }: { labels: string[]; color?: string }): ReactE
           {label}
         </Text>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
+import { TOP_SCORE } from '@habit/core';
 import type { AreaDay } from '@habit/core/area-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/plain';
 import { colors } from '@/constants/tokens';
-
-const MAX_SCORE = 10;
 
 interface WeekBarsProps {
   days: AreaDay[];
@@ -15,12 +15,12 @@ interface WeekBarsProps {
 
 /** A bar for each day, crossed by a line at that day's target. Words for it belong beside it. */
 export function WeekBars({ days, target, height, barWidth }: WeekBarsProps): ReactElement {
-  const level = (score: number): number => Math.max(2, (score / MAX_SCORE) * height);
+  const level = (score: number): number => Math.max(2, (score / TOP_SCORE) * height);
   return (
-    <View style={[styles.bars, { height }]}>
+    <Box style={[styles.bars, { height }]}>
       {days.map(({ date, scored, reached }) => (
-        <View key={date} style={styles.day}>
-          <View
+        <Box key={date} style={styles.day}>
+          <Box
             style={{
               width: barWidth,
               height: level(scored?.score ?? 0),
@@ -28,10 +28,10 @@ export function WeekBars({ days, target, height, barWidth }: WeekBarsProps): Rea
               backgroundColor: !scored ? colors.border : reached ? colors.green : colors.accent,
             }}
           />
-          <View style={[styles.target, { bottom: level(scored?.target ?? target) - 1 }]} />
-        </View>
+          <Box style={[styles.target, { bottom: level(scored?.target ?? target) - 1 }]} />
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -2,7 +2,8 @@ import type { Content } from '@habit/contract/operations/community-shapes';
 import { localDateOf } from '@habit/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/plain';
 import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, scalable } from '@/constants/tokens';
@@ -26,12 +27,12 @@ export function Byline({ content, mark, children }: BylineProps): ReactElement {
   return (
     <Inline wrap>
       {mark}
-      <View style={styles.names}>
+      <Box style={styles.names}>
         <Text variant="row">{content.authorName ?? t('nameless')}</Text>
         <Text variant="caption" color={colors.textSoft}>
           {t('when', { day, time })}
         </Text>
-      </View>
+      </Box>
       {children}
     </Inline>
   );

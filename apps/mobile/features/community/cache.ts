@@ -22,8 +22,8 @@ export function onePage<Item>(page: Page<Item>): Pages<Item> {
 }
 
 /**
- * The app's own query client writes all that it holds to disk, and forgets a query whose refresh
- * fails. So lists live in memory, and that client is given only a first page to keep.
+ * The app's own query client writes all that it holds to disk. So lists live in memory, and
+ * that client is given only a first page to keep.
  */
 export class CommunityCache {
   readonly live = new QueryClient({

@@ -4,10 +4,11 @@ import type { Offer, OnboardingChoices } from '@habit/core/onboarding';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { FieldError } from '@/components/FieldError';
 import { IconButton } from '@/components/IconButton';
+import { Box } from '@/components/plain';
 import { Stack } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
 import { colors, radius, scalable, space } from '@/constants/tokens';
@@ -38,7 +39,7 @@ export function OfferCard({
   const weight = chosen ? readWeight(offer.weight) : undefined;
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
+      <Box style={styles.heading}>
         <SwitchRow
           title={name}
           aria-label={name}
@@ -53,7 +54,7 @@ export function OfferCard({
             )
           }
         />
-      </View>
+      </Box>
       {chosen && (
         <Stack style={styles.numbers}>
           <AreaNumbers

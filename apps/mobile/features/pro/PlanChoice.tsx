@@ -1,9 +1,10 @@
 import { pricePerMonth, savingPercent, type Plan, type PlanId } from '@habit/core/plans';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { cardStyle } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Box } from '@/components/plain';
 import { Inline, Stack } from '@/components/Stack';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
@@ -46,7 +47,7 @@ export function PlanChoice({ plans, chosen, onChange }: PlanChoiceProps): ReactE
               onPress={() => choose(plan.id)}
               style={[cardStyle, styles.plan, selected && styles.selected]}
             >
-              <View style={styles.text}>
+              <Box style={styles.text}>
                 <Inline wrap>
                   <Text variant="title">{t(`plans.${plan.id}.name`)}</Text>
                   {percent > 0 && <Tag tone="green" label={t('saving', { percent })} />}
@@ -54,7 +55,7 @@ export function PlanChoice({ plans, chosen, onChange }: PlanChoiceProps): ReactE
                 <Text variant="caption" color={colors.textSoft}>
                   {t(`plans.${plan.id}.price`, pricesOf(plan))}
                 </Text>
-              </View>
+              </Box>
               <Icon
                 name={selected ? 'check-circle' : 'circle'}
                 size={22}

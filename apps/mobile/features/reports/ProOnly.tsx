@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { useIsPro } from '@/data/member';
-import { usePaywall } from '../pro/use-paywall';
+import { usePaywall } from '@/features/pro/use-paywall';
 import { ModelConsent } from './ModelConsent';
 
 export function ProOnly({ children }: { children: ReactElement }): ReactElement {

@@ -1,9 +1,10 @@
 import type { Report, ReportFigures } from '@habit/core/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
+import { Box } from '@/components/plain';
 import { Inline } from '@/components/Stack';
 import { StatTiles } from '@/components/StatTiles';
 import { Text } from '@/components/Text';
@@ -40,9 +41,9 @@ export function ReportBody({ report, figures }: ReportBodyProps): ReactElement {
         <Card key={part} title={t(part)}>
           {report[part].map((line, index) => (
             <Inline key={index} gap="md" style={styles.item}>
-              <View style={styles.icon}>
+              <Box style={styles.icon}>
                 <Icon name={icon} size={16} color={color} />
-              </View>
+              </Box>
               <Text style={styles.line}>{line}</Text>
             </Inline>
           ))}

@@ -12,7 +12,7 @@ import {
 import { refusalOf } from '@/data/api-errors';
 import { useMemberData } from '@/data/member-context';
 import { updateUser } from '@/data/session';
-import { usePaywall } from '../pro/use-paywall';
+import { usePaywall } from '@/features/pro/use-paywall';
 
 const POLL_MS = 2000;
 const LIST_KEY = ['reports'];

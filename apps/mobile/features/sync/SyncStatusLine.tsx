@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { navigationRef } from '@/app/routes';
 import { closeDrawer } from '@/components/drawer-state';
 import { Icon } from '@/components/Icon';
+import { Box } from '@/components/plain';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radius, space } from '@/constants/tokens';
@@ -23,7 +24,7 @@ export function SyncStatusLine(): ReactElement {
   return (
     <Touchable onPress={openSync} style={styles.line} pressedStyle={styles.pressed}>
       <Icon name={icon} size={16} color={color} />
-      <View style={styles.label}>
+      <Box style={styles.label}>
         <Text variant="control" color={colors.textSoft}>
           {t(`states.${state}`)}
         </Text>
@@ -32,7 +33,7 @@ export function SyncStatusLine(): ReactElement {
             {t('refused.count', { count: refused })}
           </Text>
         )}
-      </View>
+      </Box>
       <Icon name="chevron-right" size={16} color={colors.textMuted} />
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/plain';
 import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, radius } from '@/constants/tokens';
@@ -12,11 +13,11 @@ export function Lately({ outcomes }: { outcomes: boolean[] }): ReactElement | nu
   const done = outcomes.filter(Boolean).length;
   return (
     <Inline wrap style={styles.lately}>
-      <View style={styles.dots}>
+      <Box style={styles.dots}>
         {outcomes.map((wasDone, index) => (
-          <View key={index} style={[styles.dot, wasDone && styles.done]} />
+          <Box key={index} style={[styles.dot, wasDone && styles.done]} />
         ))}
-      </View>
+      </Box>
       <Text variant="caption" color={colors.textSoft}>
         {t('lately', { done, total: outcomes.length })}
       </Text>
