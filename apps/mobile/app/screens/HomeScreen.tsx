@@ -20,6 +20,7 @@ import { usePaywall } from '@/features/pro/use-paywall';
 import { SyncIndicator } from '@/features/sync/SyncIndicator';
 import { SyncNotices } from '@/features/sync/SyncNotices';
 import { dateText } from '@/locales/format';
+import { DailyRehearsal } from '../DailyRehearsal';
 
 export function HomeScreen(): ReactElement {
   const today = useToday();
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactElement {
               <TodaysTasks />
               <PinnedGoals />
               <AdBanner onRemove={openPaywall} />
+              <DailyRehearsal />
             </>
           )}
         </>
