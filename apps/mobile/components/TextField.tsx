@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, radius, size, space, typography } from '@/constants/tokens';
 import { FieldError } from './FieldError';
 import { useKeepInView } from './FieldScroll';
@@ -98,5 +98,10 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  // A phone's field grows with its text by itself.
+  multiline: {
+    minHeight: 96,
+    textAlignVertical: 'top',
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
+  },
 });

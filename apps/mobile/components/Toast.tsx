@@ -11,7 +11,7 @@ import { useKeyboardHeight } from './use-keyboard-height';
 
 const SHOWN_MS = 5000;
 /** Clear of the tab bar, a footer and the add button. */
-const LIFT = 84;
+const LIFT = 132;
 
 interface Message {
   text: string;

@@ -1,6 +1,7 @@
 import type { Area } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Screen } from '@/components/Screen';
 import { useEditor } from '@/components/use-editor';
 import { AreaList } from '@/features/areas/AreaList';
@@ -16,8 +17,10 @@ export function AreasScreen(): ReactElement {
   return (
     <Screen title={t('common:screens.Areas')} add={add} ownScroll>
       <AreaList onEdit={editor.open} onNameClash={renamer.open} />
-      <AreaSheet key={editor.key} {...editor.props} />
-      <AreaSheet key={renamer.key} {...renamer.props} restoring />
+      <AfterFirstPaint>
+        <AreaSheet key={editor.key} {...editor.props} />
+        <AreaSheet key={renamer.key} {...renamer.props} restoring />
+      </AfterFirstPaint>
     </Screen>
   );
 }

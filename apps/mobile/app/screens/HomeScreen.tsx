@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
-import { useAfterFirstPaint } from '@/components/use-after-first-paint';
 import { useActiveAreas } from '@/data/records';
 import { useToday } from '@/data/today';
 import { AdBanner } from '@/device/AdBanner';
@@ -26,7 +26,6 @@ export function HomeScreen(): ReactElement {
   const today = useToday();
   const hasAreas = useActiveAreas().length > 0;
   const openPaywall = usePaywall();
-  const painted = useAfterFirstPaint();
   return (
     <Screen wash leading="menu" title={dateText(today, 'long')} trailing={<SyncIndicator />}>
       {hasAreas ? (
@@ -44,14 +43,12 @@ export function HomeScreen(): ReactElement {
             <FocusHint />
           </Stack>
           <DailyAffirmation />
-          {painted && (
-            <>
-              <TodaysTasks />
-              <PinnedGoals />
-              <AdBanner onRemove={openPaywall} />
-              <DailyRehearsal />
-            </>
-          )}
+          <AfterFirstPaint>
+            <TodaysTasks />
+            <PinnedGoals />
+            <AdBanner onRemove={openPaywall} />
+            <DailyRehearsal />
+          </AfterFirstPaint>
         </>
       ) : (
         <>

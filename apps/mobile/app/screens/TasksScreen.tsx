@@ -1,6 +1,7 @@
 import type { Task } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Screen } from '@/components/Screen';
 import { useEditor } from '@/components/use-editor';
 import { TaskList } from '@/features/tasks/TaskList';
@@ -12,7 +13,9 @@ export function TasksScreen(): ReactElement {
   return (
     <Screen title={t('common:screens.Tasks')} add={{ label: t('add'), onPress: editor.open }}>
       <TaskList onEdit={editor.open} />
-      <TaskSheet key={editor.key} {...editor.props} />
+      <AfterFirstPaint>
+        <TaskSheet key={editor.key} {...editor.props} />
+      </AfterFirstPaint>
     </Screen>
   );
 }

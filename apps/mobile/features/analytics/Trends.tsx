@@ -1,5 +1,6 @@
 import { scoresUntil, within } from '@habit/core/analytics';
 import type { ReactElement } from 'react';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { datedRecords, recordsById } from '@/data/store/selectors';
 import { useToday } from '@/data/today';
 import { Breakdowns } from './Breakdowns';
@@ -30,12 +31,14 @@ export function Trends(): ReactElement {
         <>
           <PeriodStats {...scores} />
           <ScoreCard {...scores} />
-          <Breakdowns
-            {...scores}
-            checkIns={complete ? checkIns : undefined}
-            areas={recordsById(records, 'areas')}
-            triggers={recordsById(records, 'triggers')}
-          />
+          <AfterFirstPaint>
+            <Breakdowns
+              {...scores}
+              checkIns={complete ? checkIns : undefined}
+              areas={recordsById(records, 'areas')}
+              triggers={recordsById(records, 'triggers')}
+            />
+          </AfterFirstPaint>
         </>
       )}
     </>

@@ -2,6 +2,7 @@ import type { Area } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Card } from '@/components/Card';
 import { Emoji } from '@/components/Emoji';
 import { Box } from '@/components/plain';
@@ -13,6 +14,8 @@ import { Touchable } from '@/components/Touchable';
 import { colors, radius, scalable, space } from '@/constants/tokens';
 import { useAreaWeek } from './use-area-week';
 import { WeekBars } from './WeekBars';
+
+const BARS_HEIGHT = 26;
 
 interface AreaRowProps {
   area: Area;
@@ -42,7 +45,9 @@ export function AreaRow({ area, share, readOnly, drag, onPress }: AreaRowProps):
           </Box>
           {summary && (
             <Box role="img" aria-label={summary} style={styles.week}>
-              <WeekBars days={days} target={area.target} height={26} barWidth={4} />
+              <AfterFirstPaint>
+                <WeekBars days={days} target={area.target} height={BARS_HEIGHT} barWidth={4} />
+              </AfterFirstPaint>
             </Box>
           )}
           <Box role="img" aria-label={t('share', { share })}>
@@ -71,6 +76,6 @@ const styles = StyleSheet.create({
   content: { flex: 1, rowGap: 2 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(88), gap: 2, alignItems: 'flex-start' },
   name: { maxWidth: '100%' },
-  week: { width: 46 },
+  week: { width: 46, height: BARS_HEIGHT },
   share: { minWidth: scalable(36), textAlign: 'right' },
 });

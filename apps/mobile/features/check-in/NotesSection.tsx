@@ -76,10 +76,10 @@ export function NotesSection({ date, kind }: { date: LocalDate; kind: NoteKind }
   );
 }
 
-// react-native-web knows only the older of the two props, and a browser's field must be told to grow.
+// react-native-web knows only the older of the two props.
 const SUBMIT_ON_ENTER =
   Platform.OS === 'web' ? { blurOnSubmit: true } : ({ submitBehavior: 'submit' } as const);
 
 const styles = StyleSheet.create({
-  line: { minHeight: size.button, ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
+  line: { minHeight: size.button },
 });

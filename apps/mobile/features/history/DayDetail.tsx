@@ -1,6 +1,7 @@
 import type { LocalDate } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { EmptyState, Loading } from '@/components/EmptyState';
 import { useDatedRecords, useRecord } from '@/data/records';
 import { DayHabits } from './DayHabits';
@@ -26,11 +27,13 @@ export function DayDetail({ date }: { date: LocalDate }): ReactElement {
     <>
       <DaySummary checkIn={checkIn} />
       <ScoreBreakdown checkIn={checkIn} />
-      <DayNotes checkIn={checkIn} shareable />
-      {replaced.map((version) => (
-        <ReplacedVersion key={version.id} replaced={version} standing={checkIn} />
-      ))}
-      <DayHabits checkIn={checkIn} />
+      <AfterFirstPaint>
+        <DayNotes checkIn={checkIn} shareable />
+        {replaced.map((version) => (
+          <ReplacedVersion key={version.id} replaced={version} standing={checkIn} />
+        ))}
+        <DayHabits checkIn={checkIn} />
+      </AfterFirstPaint>
     </>
   );
 }
