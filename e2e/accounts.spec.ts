@@ -219,6 +219,22 @@ test('Settings changes the address by a code, and refuses the present one', asyn
   expect(await logsIn(server, email, TEST_PASSWORD)).toBe(true);
 });
 
+test('after a pause the token is renewed first, so no request is refused', async ({
+  device,
+  page,
+}) => {
+  await device.start();
+  const answers = [];
+  page.on('response', (response) =>
+    answers.push(`${new URL(response.url()).pathname} ${response.status()}`),
+  );
+  await device.moveTo('2027-01-06T21:00:00Z');
+  await expect
+    .poll(() => answers)
+    .toEqual(expect.arrayContaining(['/api/auth/refresh 200', '/api/sync/pull 200']));
+  expect(answers.filter((answer) => answer.endsWith(' 401'))).toEqual([]);
+});
+
 test('case 20: a 401 brings one refresh and then Welcome; the offline check-in waits for its own account', async ({
   device,
   page,
@@ -231,7 +247,8 @@ test('case 20: a 401 brings one refresh and then Welcome; the offline check-in w
     'response',
     (response) => response.url().endsWith('/auth/refresh') && refreshes.push(response.status()),
   );
-  await device.setTime('2027-01-06T21:00:00Z');
+  // Only the server knows that the token has expired.
+  server.setClock('2027-01-06T21:00:00Z');
   await device.comeToForeground();
   await expect.poll(() => refreshes).toEqual([200]);
 

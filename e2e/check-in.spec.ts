@@ -3,7 +3,7 @@ import { pushAll } from '@habit/server/testing/history';
 import { randomUUID } from 'node:crypto';
 import { expectAccessible, expectToHoldWhenCramped } from './support/accessibility';
 import { expectScore, expectStreak } from './support/home';
-import { expect, test, TODAY } from './support/test';
+import { expect, TABLET, test, TODAY } from './support/test';
 
 const YESTERDAY = '2027-01-05';
 
@@ -184,6 +184,50 @@ test('a task ticked on Home is in the check-in, and is not a check-in itself', a
   await expectStreak(page, 0);
   await device.tap('Check in');
   await expect(task).toBeChecked();
+});
+
+for (const [what, viewport] of [
+  ['a tab', { width: 390, height: 844 }],
+  ['a task', TABLET],
+]) {
+  test(`a double tap on Save does not reach ${what} on Home`, async ({ device, page }) => {
+    await page.setViewportSize(viewport);
+    await device.start({ tasks: 6 });
+    await device.tap('Check in');
+    await device.scoreAll(10);
+    await device.chooseMood('Good');
+    const { x, y, width } = await device.button('Save').boundingBox();
+    await page.evaluate(
+      ([x, ...ys]) => {
+        window.reachesControl = () =>
+          ys.some((y) => document.elementFromPoint(x, y).closest('[role=tab], [role=checkbox]'));
+        const observer = new MutationObserver(() => {
+          if (!document.querySelector('[aria-label^="Today\'s score"]')?.checkVisibility()) return;
+          window.reachedAtOnce = window.reachesControl();
+          observer.disconnect();
+        });
+        observer.observe(document.body, { subtree: true, attributes: true });
+      },
+      [x + width / 2, y + 10, y + 40],
+    );
+    await device.tap('Save');
+    await expect.poll(() => page.evaluate(() => window.reachedAtOnce)).toBe(false);
+    await expect.poll(() => page.evaluate(() => window.reachesControl())).toBe(true);
+  });
+}
+
+test('the keyboard stays on the form, and never reaches Home behind it', async ({
+  device,
+  page,
+}) => {
+  await device.start();
+  await device.tap('Check in');
+  await device.button('Back').focus();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+  await device.tap('Back');
+  await device.button('Check in').focus();
+  await expect(device.button('Check in')).toBeFocused();
 });
 
 test('the screens hold with 40 areas, the longest names and right-to-left text', async ({

@@ -43,6 +43,17 @@ test('the score is explained, with the targets and weights that the day had', as
   await expect(device.text('Scored 5, then removed from the day')).toBeVisible();
 });
 
+test("a day lists its tasks in the check-in's order", async ({ device, page }) => {
+  await device.start({ tasks: 8 });
+  const boxes = page.getByRole('checkbox');
+  await boxes.first().waitFor();
+  const titles = (await boxes.allInnerTexts()).map((text) => text.split('\n').at(-1));
+  expect(titles.length).toBeGreaterThan(3);
+  await device.checkIn(7);
+  await device.tap(/^Today's score/);
+  await expect(device.text(new RegExp(`^(${titles.join('|')})$`))).toHaveText(titles);
+});
+
 test('History lists every day, and finds one from years ago by its words', async ({
   device,
   page,

@@ -5,7 +5,6 @@ import { Platform, StyleSheet } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { Icon } from '@/components/Icon';
 import { Box } from '@/components/plain';
-import { useJustSaved } from '@/components/SavedTick';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useIsWide } from '@/components/use-is-wide';
@@ -26,13 +25,9 @@ const Community = later('CommunityScreen');
 /** On wide screens the sidebar lists the tabs instead. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
-  const justSaved = useJustSaved();
   if (useIsWide()) return null;
   return (
-    <Box
-      role="tablist"
-      style={[styles.bar, justSaved && styles.deaf, { paddingBottom: insets.bottom }]}
-    >
+    <Box role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {(state.routeNames as (keyof TabRoutes)[]).map((name, index) => {
         const selected = index === state.index;
         const color = selected ? colors.accentText : colors.textSoft;
@@ -77,6 +72,5 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
-  deaf: { pointerEvents: 'none' },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: space.sm },
 });

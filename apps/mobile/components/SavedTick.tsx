@@ -1,7 +1,8 @@
 import { useDeferredValue, useEffect, type ReactElement } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { colors, motion, radius } from '@/constants/tokens';
+import { colors, motion, radius, size, space } from '@/constants/tokens';
 import { haptics } from '@/device/haptics';
 import { Icon } from './Icon';
 import { glide, isMotionReduced, spring, useAnimatedNumber } from './motion';
@@ -9,11 +10,11 @@ import { glide, isMotionReduced, spring, useAnimatedNumber } from './motion';
 const HELD_MS = 250;
 const DOUBLE_TAP_MS = 350;
 const SIDE = 84;
+const FOOTER_HEIGHT = size.button + 2 * space.md;
 
 const useShown = create<boolean>(() => false);
 
-/** The tab bar takes the place of Save, where the second tap of a double tap would land. */
-export const useJustSaved = create<boolean>(() => false);
+const useJustSaved = create<boolean>(() => false);
 
 /** Plays a tick over whatever is on screen. Nothing waits for it, and taps go through it. */
 export function showSavedTick(): void {
@@ -41,12 +42,24 @@ function Tick(): ReactElement {
   );
 }
 
-export function SavedTick(): ReactElement | null {
+export function SavedTick(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const justSaved = useJustSaved();
   // The tick grows from nothing, so what was saved is drawn first.
-  return useDeferredValue(useShown()) ? <Tick /> : null;
+  const shown = useDeferredValue(useShown());
+  return (
+    <>
+      {/* Where Save was, a double tap's second half would land on a tab or tick a task. */}
+      {justSaved && (
+        <View collapsable={false} style={[styles.shield, { height: bottom + FOOTER_HEIGHT }]} />
+      )}
+      {shown && <Tick />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
+  shield: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   circle: {
     position: 'absolute',
     top: '55%',

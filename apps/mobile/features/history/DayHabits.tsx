@@ -1,11 +1,11 @@
-import type { CheckIn } from '@habit/core';
+import { oldestFirst, type CheckIn } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Inline } from '@/components/Stack';
 import { Tag } from '@/components/Tag';
-import { useDatedRecords } from '@/data/records';
+import { useDatedRecords, useRecordsById } from '@/data/records';
 import { usePastName } from './use-past-name';
 
 /** The tasks, rules and triggers that a day recorded. */
@@ -15,7 +15,11 @@ export function DayHabits({
   checkIn: CheckIn;
 }): ReactElement {
   const { t } = useTranslation(['history', 'checkIn']);
-  const completions = useDatedRecords('taskCompletions', date, date);
+  const tasks = useRecordsById('tasks');
+  // In the check-in's order. A row whose task has not synced yet stands in for it.
+  const completions = [...useDatedRecords('taskCompletions', date, date)].sort((a, b) =>
+    oldestFirst(tasks.get(a.taskId) ?? a, tasks.get(b.taskId) ?? b),
+  );
   const taskTitle = usePastName('tasks', ({ title }) => title);
   const ruleText = usePastName('rules', ({ text }) => text);
   const triggerName = usePastName('triggers', ({ name }) => name);
