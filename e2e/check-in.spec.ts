@@ -197,22 +197,20 @@ for (const [what, viewport] of [
     await device.scoreAll(10);
     await device.chooseMood('Good');
     const { x, y, width } = await device.button('Save').boundingBox();
-    await page.evaluate(
-      ([x, ...ys]) => {
-        window.reachesControl = () =>
-          ys.some((y) => document.elementFromPoint(x, y).closest('[role=tab], [role=checkbox]'));
-        const observer = new MutationObserver(() => {
-          if (!document.querySelector('[aria-label^="Today\'s score"]')?.checkVisibility()) return;
-          window.reachedAtOnce = window.reachesControl();
-          observer.disconnect();
-        });
-        observer.observe(document.body, { subtree: true, attributes: true });
-      },
-      [x + width / 2, y + 10, y + 40],
-    );
-    await device.tap('Save');
-    await expect.poll(() => page.evaluate(() => window.reachedAtOnce)).toBe(false);
-    await expect.poll(() => page.evaluate(() => window.reachesControl())).toBe(true);
+    const reachesControl = () =>
+      page.evaluate(
+        ([x, ...ys]) =>
+          ys.some((y) => document.elementFromPoint(x, y).closest('[role=tab], [role=checkbox]')),
+        [x + width / 2, y + 10, y + 40],
+      );
+    await page.clock.pauseAt('2027-01-06T20:05:00Z');
+    await page.touchscreen.tap(x + width / 2, y + 10);
+    await expectScore(page, '100.0');
+    await page.clock.runFor(150);
+    await expect(page.locator('[role=slider]')).toHaveCount(0);
+    expect(await reachesControl()).toBe(false);
+    await page.clock.runFor(300);
+    await expect.poll(reachesControl).toBe(true);
   });
 }
 
