@@ -5,6 +5,8 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import { Box } from '@/components/plain';
 import { colors } from '@/constants/tokens';
 
+const TAKE_DOWN_MS = 30;
+
 /** Screens change at once. One that closes is hidden first, and taken down after that is painted. */
 export function stackOptions(): StackNavigationOptions {
   return {
@@ -12,7 +14,7 @@ export function stackOptions(): StackNavigationOptions {
     cardStyleInterpolator: () => ({}),
     transitionSpec: {
       open: { animation: 'timing', config: { duration: 0 } },
-      close: { animation: 'timing', config: { duration: 1 } },
+      close: { animation: 'timing', config: { duration: 0, delay: TAKE_DOWN_MS } },
     },
     detachPreviousScreen: false,
     cardOverlayEnabled: false,
