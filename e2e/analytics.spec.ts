@@ -23,9 +23,10 @@ const image = (page, name) => page.getByRole('img', { name, exact: true });
 
 /** Pairs of chart labels whose boxes touch. */
 function touchingLabels() {
-  const labels = [...document.querySelectorAll('svg text, [role="img"] > [dir="auto"]')]
+  const labels = [...document.querySelectorAll('svg text, [role="img"] > :not(:empty, :has(*))')]
     .map((label) => ({ text: label.textContent, box: label.getBoundingClientRect() }))
     .filter(({ box }) => box.width > 0);
+  if (!labels.some(({ text }) => text === 'Mon')) return ['No weekday label was found'];
   return labels.flatMap(({ text, box: a }, index) =>
     labels
       .slice(index + 1)

@@ -11,8 +11,11 @@ export async function expectAccessible(page: Page): Promise<void> {
 
 /** Text that is showing but runs past a side of the window. */
 function textPastTheEdge(): string[] {
-  return [...document.querySelectorAll('[dir="auto"]')]
-    .filter((element) => !element.closest('[aria-hidden="true"]'))
+  const texts = [...document.querySelectorAll('#root *, [aria-modal] *')]
+    .filter((element) => element.matches('input, textarea') || element.firstChild instanceof Text)
+    .filter((element) => !element.closest('[aria-hidden="true"]'));
+  if (!texts.some((element) => element.textContent)) return ['No text was found'];
+  return texts
     .filter((element) => {
       const { left, right, width } = element.getBoundingClientRect();
       return width > 0 && (left < -1 || right > window.innerWidth + 1);
