@@ -107,3 +107,29 @@ test('deleting the account is confirmed, and clears every device', async ({
     await expect.poll(() => storedKeys(each.page, member.id)).toEqual([]);
   }
 });
+
+test('a setting changed before the first sync keeps the others', async ({
+  device,
+  page,
+  server,
+}) => {
+  const member = await server.addMember();
+  await member.put(`/areas/${crypto.randomUUID()}`, {
+    name: 'Sleep',
+    target: 7,
+    weight: 1,
+    order: 0,
+    updatedAt: server.stamp(),
+  });
+  await member.put('/me', { displayName: 'Ada', updatedAt: server.stamp(-1000) });
+  await page.route('**/sync/pull', (route) => route.abort());
+  await device.signIn(member);
+  await device.openFromMenu('Settings');
+  await expect(device.text('Ada')).toBeVisible();
+  await page.getByRole('switch', { name: 'Daily reminder' }).tap();
+  await page.unroute('**/sync/pull');
+  await device.comeToForeground();
+  await expect
+    .poll(async () => (await member.get('/me')).body)
+    .toMatchObject({ displayName: 'Ada', remindersOn: true });
+});

@@ -1,4 +1,11 @@
-import { DAY_MS, defaultProfile, isProAt, PROFILE_ID, type Profile, type User } from '@habit/core';
+import {
+  DAY_MS,
+  type defaultProfile,
+  isProAt,
+  PROFILE_ID,
+  type Profile,
+  type User,
+} from '@habit/core';
 import { useEffect, useState } from 'react';
 import { useRecord, useRecordStore } from './records';
 import { useSession } from './session';
@@ -35,7 +42,23 @@ export function useIsPro(): boolean {
   return pro;
 }
 
+type Settings = Pick<Profile, keyof typeof defaultProfile>;
+
 /** The member's settings. They are a record like any other, so they can be changed offline. */
-export function useProfile(): Pick<Profile, keyof typeof defaultProfile> {
-  return useRecord('profiles', PROFILE_ID) ?? defaultProfile;
+export function useProfile(): Settings {
+  // Signing in tells them before the first sync brings the record.
+  const { displayName, reminderTime, remindersOn } = useUser();
+  return useRecord('profiles', PROFILE_ID) ?? { displayName, reminderTime, remindersOn };
+}
+
+/** Returns the way to change some of the settings, which keeps the others. */
+export function useSaveProfile(): (changed: Partial<Settings>) => Promise<void> {
+  const store = useRecordStore();
+  const { displayName, reminderTime, remindersOn } = useProfile();
+  return (changed) =>
+    store.write({
+      kind: 'profiles',
+      id: PROFILE_ID,
+      fields: { displayName, reminderTime, remindersOn, ...changed },
+    });
 }

@@ -1,6 +1,6 @@
-import { PROFILE_ID } from '@habit/core';
 import { useRef } from 'react';
 import { isUnreachable } from '@/data/api-errors';
+import { useSaveProfile } from '@/data/member';
 import { useMemberData } from '@/data/member-context';
 import { newId } from '@/data/new-id';
 import { useChange } from './use-change';
@@ -12,7 +12,8 @@ import { useChange } from './use-change';
 export function usePublish<Body extends object>(
   send: (body: Body & { id: string }) => Promise<unknown>,
 ): (body: Body, newName?: string) => Promise<void> {
-  const { store, sync } = useMemberData();
+  const { sync } = useMemberData();
+  const saveProfile = useSaveProfile();
   const change = useChange();
   const ids = useRef(new Map<string, string>());
 
@@ -27,8 +28,7 @@ export function usePublish<Body extends object>(
   }
 
   return async (body, displayName) => {
-    if (displayName)
-      await store.write({ kind: 'profiles', id: PROFILE_ID, fields: { displayName } });
+    if (displayName) await saveProfile({ displayName });
     await change(sendNamed(body));
   };
 }

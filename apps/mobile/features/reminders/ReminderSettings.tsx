@@ -1,4 +1,4 @@
-import { PROFILE_ID, type Profile } from '@habit/core';
+import { type Profile } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, StyleSheet } from 'react-native';
@@ -10,18 +10,16 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { toastError } from '@/components/Toast';
 import { radius, scalable, space } from '@/constants/tokens';
-import { useProfile } from '@/data/member';
-import { useRecordStore } from '@/data/records';
+import { useProfile, useSaveProfile } from '@/data/member';
 import { TimePicker } from '@/device/TimePicker';
 import { useRemindersAllowed } from './permission';
 
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslation('reminders');
-  const store = useRecordStore();
+  const saveProfile = useSaveProfile();
   const { remindersOn, reminderTime } = useProfile();
   const refused = useRemindersAllowed() === false && remindersOn;
-  const save = (fields: Partial<Profile>): void =>
-    void store.write({ kind: 'profiles', id: PROFILE_ID, fields }).catch(toastError);
+  const save = (fields: Partial<Profile>): void => void saveProfile(fields).catch(toastError);
   return (
     <Section title={t('title')}>
       <SwitchRow

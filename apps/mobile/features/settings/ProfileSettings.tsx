@@ -1,4 +1,4 @@
-import { problem, PROFILE_ID, profileFields } from '@habit/core';
+import { problem, profileFields } from '@habit/core';
 import { publicName } from '@habit/core/community';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useEditor, type EditorProps } from '@/components/use-editor';
 import { colors } from '@/constants/tokens';
-import { useProfile } from '@/data/member';
-import { useRecordStore } from '@/data/records';
+import { useProfile, useSaveProfile } from '@/data/member';
 
 const nameForm = profileFields
   .pick({ displayName: true })
@@ -21,16 +20,10 @@ const nameForm = profileFields
 
 function DisplayNameSheet({ item: displayName, open, onClose }: EditorProps<string>): ReactElement {
   const { t } = useTranslation('settings');
-  const store = useRecordStore();
+  const saveProfile = useSaveProfile();
   const form = useSchemaForm(nameForm, { displayName });
   return (
-    <FormSheet
-      open={open}
-      title={t('profile')}
-      form={form}
-      onSave={(fields) => store.write({ kind: 'profiles', id: PROFILE_ID, fields })}
-      onClose={onClose}
-    >
+    <FormSheet open={open} title={t('profile')} form={form} onSave={saveProfile} onClose={onClose}>
       <FormField
         control={form.control}
         name="displayName"
