@@ -6,6 +6,7 @@ import { ReorderableList } from '@/components/reorder/ReorderableList';
 import { Section } from '@/components/Section';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { Text } from '@/components/Text';
+import { useAfterFirstPaint } from '@/components/use-after-first-paint';
 import { useDeleteRecord } from '@/components/use-delete-record';
 import { colors, space } from '@/constants/tokens';
 import { useActiveAreas } from '@/data/records';
@@ -22,6 +23,7 @@ export function AreaList({ onEdit, onNameClash }: AreaHandlers): ReactElement {
   const reorder = useReorder();
   const deleteArea = useDeleteRecord('areas', t('deleteMessage'));
   const { usage, readOnly } = useLimit('areas');
+  const painted = useAfterFirstPaint();
   const weights = areas.map(({ weight }) => weight);
   const onDelete = (area: Area): Promise<boolean> => deleteArea(area.id, area.name);
 
@@ -53,6 +55,7 @@ export function AreaList({ onEdit, onNameClash }: AreaHandlers): ReactElement {
             area={area}
             share={shareText(area.weight, weights)}
             readOnly={readOnly.has(area.id)}
+            withBars={painted}
             drag={drag}
             onPress={() => onEdit(area)}
           />

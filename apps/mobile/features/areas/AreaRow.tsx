@@ -2,7 +2,6 @@ import type { Area } from '@habit/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AfterFirstPaint } from '@/components/AfterFirstPaint';
 import { Card } from '@/components/Card';
 import { Emoji } from '@/components/Emoji';
 import { Box } from '@/components/plain';
@@ -21,12 +20,21 @@ interface AreaRowProps {
   area: Area;
   share: string;
   readOnly: boolean;
+  /** False for the list's first frame. */
+  withBars: boolean;
   drag: (() => void) | undefined;
   onPress: () => void;
 }
 
 /** Unlike `Row`, its figures move under the name when large text needs the room. */
-export function AreaRow({ area, share, readOnly, drag, onPress }: AreaRowProps): ReactElement {
+export function AreaRow({
+  area,
+  share,
+  readOnly,
+  withBars,
+  drag,
+  onPress,
+}: AreaRowProps): ReactElement {
   const { t } = useTranslation(['areas', 'common']);
   const { days, summary } = useAreaWeek(area.id);
   return (
@@ -45,9 +53,9 @@ export function AreaRow({ area, share, readOnly, drag, onPress }: AreaRowProps):
           </Box>
           {summary && (
             <Box role="img" aria-label={summary} style={styles.week}>
-              <AfterFirstPaint>
+              {withBars && (
                 <WeekBars days={days} target={area.target} height={BARS_HEIGHT} barWidth={4} />
-              </AfterFirstPaint>
+              )}
             </Box>
           )}
           <Box role="img" aria-label={t('share', { share })}>
