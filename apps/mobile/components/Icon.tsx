@@ -2,8 +2,7 @@ import Feather from '@expo/vector-icons/Feather';
 import type { ComponentProps, ReactElement } from 'react';
 import { colors } from '@/constants/tokens';
 import { PlainText } from './plain';
-import { stylePerValue } from './style-per-value';
-import { inColor } from './Text';
+import { inColor, stylePerValue } from './style-per-value';
 
 export type IconName = ComponentProps<typeof Feather>['name'];
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colors, typography } from '@/constants/tokens';
 import { PlainText } from './plain';
 import type { PlainTextProps } from './plain-props';
-import { stylePerValue } from './style-per-value';
+import { inColor } from './style-per-value';
 
 export interface TextProps extends PlainTextProps {
   variant?: keyof typeof typography;
@@ -27,7 +27,6 @@ export function Text({
   );
 }
 
-export const inColor = stylePerValue((color: string) => ({ color }));
 const variants = StyleSheet.create(typography);
 const styles = StyleSheet.create({
   // Without this a browser won't break a word that is wider than its row.

@@ -4,13 +4,12 @@ import { ACCESS_TOKEN_LIFETIME_MS } from '@habit/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { CanceledError } from 'axios';
 import { tokenStorage } from '@/device/tokens';
+import { ANONYMOUS } from './anonymous';
 import { refusalOf } from './api-errors';
 import { removeDeletedAccounts } from './deleted-accounts';
 import { createQueue } from './queue';
 import { beginSession, currentUserId, endSession, followDisk, useSession } from './session';
 import { createSyncScheduler } from './sync/scheduler';
-
-export const ANONYMOUS = { anonymous: true };
 
 // One change of tokens at a time: a late answer must not replace or clear a newer sign-in's cookie.
 const inTurn = createQueue();

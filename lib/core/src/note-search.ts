@@ -1,4 +1,5 @@
 import type { CheckIn } from './entities/check-in';
+import { remembered } from './remembered';
 
 type Noted = Pick<CheckIn, 'wins' | 'mistakes'>;
 
@@ -11,8 +12,10 @@ function fold(text: string): string {
     .toLowerCase();
 }
 
+const notesOf = ({ wins, mistakes }: Noted): string[] => [...wins, ...mistakes];
+
 // Check-ins never change in place, so ten years are folded once and not at each keystroke.
-const foldedNotes = new WeakMap<Noted, string[]>();
+const foldedNotesOf = remembered((checkIn: Noted) => notesOf(checkIn).map(fold));
 
 export interface Found<Day> {
   checkIn: Day;
@@ -32,10 +35,8 @@ export function searchNotes<Day extends Noted>(
   if (first === undefined)
     return checkIns.map((checkIn) => ({ checkIn, note: checkIn.wins[0] ?? checkIn.mistakes[0] }));
   return checkIns.flatMap((checkIn) => {
-    const notes = [...checkIn.wins, ...checkIn.mistakes];
-    const folded = foldedNotes.get(checkIn) ?? notes.map(fold);
-    foldedNotes.set(checkIn, folded);
+    const folded = foldedNotesOf(checkIn);
     if (!words.every((word) => folded.some((line) => line.includes(word)))) return [];
-    return { checkIn, note: notes[folded.findIndex((line) => line.includes(first))] };
+    return { checkIn, note: notesOf(checkIn)[folded.findIndex((line) => line.includes(first))] };
   });
 }

@@ -12,7 +12,7 @@ import { useActiveAreas } from '@/data/records';
 import { OfferList } from '@/features/onboarding/OfferList';
 import { useOnboarding } from '@/features/onboarding/use-onboarding';
 import { WayOut } from '@/features/onboarding/WayOut';
-import type { ScreenProps } from '../routes';
+import { backToTabs, type ScreenProps } from '../routes';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
   const { t } = useTranslation('areas');
@@ -26,8 +26,8 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
 
   // Whether the areas were saved here or have just synced. A new account moves on by itself.
   useEffect(() => {
-    if (done && fromHome) navigation.popTo('Tabs', { screen: 'Home' });
-  }, [done, fromHome, navigation]);
+    if (done && fromHome) backToTabs('Home');
+  }, [done, fromHome]);
 
   const footer = (
     <>

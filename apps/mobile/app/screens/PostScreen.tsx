@@ -11,9 +11,9 @@ import { RefreshButton } from '@/features/community/RefreshButton';
 import { ReportSheet, type Target } from '@/features/community/ReportSheet';
 import { Thread } from '@/features/community/Thread';
 import { Unloaded } from '@/features/community/Unloaded';
-import type { ScreenProps } from '../routes';
+import { backToTabs, type ScreenProps } from '../routes';
 
-export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactElement {
+export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const { t } = useTranslation('community');
   const { id } = route.params;
   const { posts, comments } = useThread(id);
@@ -22,7 +22,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
   const post = posts.items?.[0];
   const toFeed = {
     label: t('post.toFeed'),
-    onPress: () => navigation.popTo('Tabs', { screen: 'Community' }),
+    onPress: () => backToTabs('Community'),
   };
   const write = { label: t('comment.add'), disabled: posts.offline, onPress: writer.open };
   return (

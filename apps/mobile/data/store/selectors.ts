@@ -10,6 +10,7 @@ import {
   type RecordOf,
   type StandingKind,
 } from '@habit/core';
+import { remembered } from '@habit/core/remembered';
 import { bucketName, parseBucketName, type Bucket } from './buckets';
 import type { Entry, Unsent } from './entry';
 import type { RecordState } from './record-store';
@@ -18,11 +19,8 @@ const EMPTY: Bucket = {};
 
 /** Buckets never change in place, so what follows from one is worked out once. */
 function perBucket<Value>(derive: (bucket: Bucket) => Value): (bucket?: Bucket) => Value {
-  const known = new WeakMap<Bucket, Value>();
-  return (bucket = EMPTY) => {
-    if (!known.has(bucket)) known.set(bucket, derive(bucket));
-    return known.get(bucket) as Value;
-  };
+  const once = remembered(derive);
+  return (bucket = EMPTY) => once(bucket);
 }
 
 const recordsIn = (bucket: Bucket): AnyRecord[] =>

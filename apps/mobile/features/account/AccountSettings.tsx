@@ -12,7 +12,7 @@ import { toast, toastError } from '@/components/Toast';
 import { useEditor } from '@/components/use-editor';
 import { colors } from '@/constants/tokens';
 import { useUser } from '@/data/member';
-import { ANONYMOUS } from '@/data/sign-in';
+import { ANONYMOUS } from '@/data/anonymous';
 import { AddressSheet } from './AddressSheet';
 import { StepHeading } from './Doorway';
 import { PasswordSheet } from './PasswordSheet';

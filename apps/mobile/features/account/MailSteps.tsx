@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { useSchemaForm } from '@/components/form';
 import { toast, toastError } from '@/components/Toast';
-import { ANONYMOUS } from '@/data/sign-in';
+import { ANONYMOUS } from '@/data/anonymous';
 import { AccountForm } from './AccountForm';
 import { StepHeading } from './Doorway';
 import { EmailField } from './fields';

@@ -7,7 +7,7 @@ import { Loading } from '@/components/EmptyState';
 import { toast } from '@/components/Toast';
 import { refusalOf } from '@/data/api-errors';
 import { useSession } from '@/data/session';
-import { ANONYMOUS } from '@/data/sign-in';
+import { ANONYMOUS } from '@/data/anonymous';
 import { openInApp } from '@/device/mail-link';
 import { StepHeading } from './Doorway';
 import { RedeemForm } from './RedeemForm';

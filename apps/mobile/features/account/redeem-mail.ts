@@ -1,6 +1,7 @@
 import { confirmAddress, redeemMagicLink } from '@habit/contract/client';
 import { currentUserId, updateUser } from '@/data/session';
-import { ANONYMOUS, signInBy } from '@/data/sign-in';
+import { ANONYMOUS } from '@/data/anonymous';
+import { signInBy } from '@/data/sign-in';
 import { forgetMailToken } from '@/device/mail-link';
 import { tokenStorage } from '@/device/tokens';
 

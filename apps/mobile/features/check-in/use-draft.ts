@@ -1,4 +1,5 @@
 import { draftFrom, type CheckIn, type Draft, type LocalDate } from '@habit/core';
+import { remembered } from '@habit/core/remembered';
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { toastError } from '@/components/Toast';
@@ -8,16 +9,14 @@ import { liveRecord } from '@/data/store/selectors';
 
 const BLANK = draftFrom(undefined);
 // Every question reads the answers at every change, so a saved day is turned into them once.
-const savedAnswers = new WeakMap<CheckIn, Draft>();
+const answersOf = remembered((saved: CheckIn) => draftFrom(saved));
 
 /** The form's answers: the draft if one was begun, else what is saved. */
 export function currentDraft(store: RecordStore, date: LocalDate): Draft {
   const begun = store.drafts.state.getState()[date];
   if (begun) return begun;
   const saved = liveRecord(store.state.getState(), 'checkIns', date);
-  if (!saved) return BLANK;
-  if (!savedAnswers.has(saved)) savedAnswers.set(saved, draftFrom(saved));
-  return savedAnswers.get(saved)!;
+  return saved ? answersOf(saved) : BLANK;
 }
 
 /** Reads one part of the answers, so that moving a slider draws nothing else again. */

@@ -1,14 +1,9 @@
+import { remembered } from '@habit/core/remembered';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { CommunityCache } from './cache';
 
-const caches = new WeakMap<QueryClient, CommunityCache>();
-
-function cacheBeside(kept: QueryClient): CommunityCache {
-  const cache = caches.get(kept) ?? new CommunityCache(kept);
-  caches.set(kept, cache);
-  return cache;
-}
+const cacheBeside = remembered((kept: QueryClient) => new CommunityCache(kept));
 
 /** The signed-in member's cache, which follows the network and the foreground while it is in use. */
 export function useCache(): CommunityCache {
