@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-/** Hermes runs bytecode and has no style sheet to fill, so a phone gains little from a rehearsal. */
+/** Only a browser rehearses: a phone has no code to warm up for a compiler, and no style sheet to fill. */
 export function Rehearsal(_: { children: ReactNode }): ReactElement | null {
   return null;
 }

@@ -1,5 +1,5 @@
 // react-native-web gives every View and Text a dozen hooks for touches and measuring, and a Text
-// three providers too. Most of a screen needs none of them, and they were most of its cost.
+// three providers too. Most of a screen needs none of them.
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
