@@ -63,9 +63,14 @@ export function Slider({
           color={color}
         />
         {previous !== undefined && <Box style={[styles.ring, styles.previous, at(previous)]} />}
-        {value !== undefined && (
-          <Box style={[styles.thumb, { backgroundColor: color }, at(value)]} />
-        )}
+        {/* It is there before the first answer too, since adding it would lay the whole form out again. */}
+        <Box
+          style={[
+            styles.thumb,
+            { backgroundColor: color, opacity: value === undefined ? 0 : 1 },
+            at(value ?? min),
+          ]}
+        />
       </Box>
       <Scale min={min} max={max} />
     </TrackInput>
