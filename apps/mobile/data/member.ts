@@ -44,21 +44,26 @@ export function useIsPro(): boolean {
 
 type Settings = Pick<Profile, keyof typeof defaultProfile>;
 
+/** Signing in tells the settings before the first sync brings their record. */
+function useSettingsAtSignIn(): Settings {
+  const { displayName, reminderTime, remindersOn } = useUser();
+  return { displayName, reminderTime, remindersOn };
+}
+
 /** The member's settings. They are a record like any other, so they can be changed offline. */
 export function useProfile(): Settings {
-  // Signing in tells them before the first sync brings the record.
-  const { displayName, reminderTime, remindersOn } = useUser();
-  return useRecord('profiles', PROFILE_ID) ?? { displayName, reminderTime, remindersOn };
+  const atSignIn = useSettingsAtSignIn();
+  return useRecord('profiles', PROFILE_ID) ?? atSignIn;
 }
 
 /** Returns the way to change some of the settings, which keeps the others. */
 export function useSaveProfile(): (changed: Partial<Settings>) => Promise<void> {
   const store = useRecordStore();
-  const { displayName, reminderTime, remindersOn } = useProfile();
+  const atSignIn = useSettingsAtSignIn();
   return (changed) =>
-    store.write({
-      kind: 'profiles',
-      id: PROFILE_ID,
-      fields: { displayName, reminderTime, remindersOn, ...changed },
-    });
+    store.write(
+      // Being provisional, this is passed over once there is a record.
+      { kind: 'profiles', id: PROFILE_ID, fields: { ...atSignIn, provisional: true } },
+      { kind: 'profiles', id: PROFILE_ID, fields: changed },
+    );
 }
